@@ -1,0 +1,101 @@
+import { changeSessions } from '@/domain/log/log'
+import { findSession } from '@/domain/log/queries'
+import { updatePitcherEntry } from '@/domain/pitcher/pitcher-entries'
+import { getSessionTotalMl } from '@/domain/records/session'
+import { createFailure, createSuccess } from '@/domain/result'
+import { isExpired } from '@/domain/stash/expiry'
+
+import { validateSessionForm } from './session-form'
+import { backdateSessionMilk, findSessionMilk, listMilkBags, removeSessionMilk } from './session-milk'
+import { getMilkPumpedAt, storeSessionMilk } from './store-milk'
+
+import type { SessionFormError } from './session-form'
+import type { SessionMilk } from './session-milk'
+import type { StoreMilkError } from './store-milk'
+import type { Log, RuleContext } from '@/domain/log/log'
+import type { Destination, Session } from '@/domain/records/session'
+import type { SessionForm } from '@/domain/records/session-draft'
+import type { Result } from '@/domain/result'
+
+export type TransferError = 'milk_expired' | 'milk_frozen'
+export type EditSessionError = SessionFormError | StoreMilkError | TransferError | 'session_not_found'
+
+interface SessionEdit {
+  storedSession: Session
+  session: Session
+  form: SessionForm
+}
+
+export function removeSessionEditDraft(log: Log, sessionId: string): Log {
+  return { ...log, sessionEditDrafts: log.sessionEditDrafts.filter(form => form.id !== sessionId) }
+}
+
+export function putSessionEditDraft(log: Log, form: SessionForm): Log {
+  return { ...log, sessionEditDrafts: [...removeSessionEditDraft(log, form.id).sessionEditDrafts, form] }
+}
+
+/** Refuses a change between bags and the pitcher that would give the milk a later expiry than a move does. */
+export function findTransferError(milk: SessionMilk, destination: Destination | null, nowMs: number): TransferError | null {
+  if (milk.kind === 'pitcher' && destination === 'bag' && isExpired(milk.pitcher, nowMs)) {
+    return 'milk_expired'
+  }
+  return destination === 'pitcher' && listMilkBags(milk).some(bag => bag.location !== 'fridge') ? 'milk_frozen' : null
+}
+
+/** Returns the milk's pump time after an edit. It moves later only if the session's start does. */
+function resolvePumpedAt({ storedSession, session }: SessionEdit, milk: SessionMilk, nowMs: number): number {
+  const pumpedAt = getMilkPumpedAt(session.startedAt, nowMs)
+  const containers = milk.kind === 'pitcher' ? [milk.entry] : listMilkBags(milk)
+  return session.startedAt > storedSession.startedAt
+    ? pumpedAt
+    : Math.min(pumpedAt, ...containers.map(container => container.pumpedAt))
+}
+
+function updateSessionMilk(log: Log, edit: SessionEdit, context: RuleContext): Result<Log, EditSessionError> {
+  const { storedSession, session, form } = edit
+  const milk = findSessionMilk(log, storedSession)
+  if (milk.kind === 'touched') {
+    return createSuccess(session.startedAt < storedSession.startedAt ? backdateSessionMilk(log, session) : log)
+  }
+  const transferError = findTransferError(milk, session.destination, context.nowMs)
+  if (transferError) {
+    return createFailure(transferError)
+  }
+  const volumeMl = getSessionTotalMl(session)
+  const pumpedAt = resolvePumpedAt(edit, milk, context.nowMs)
+  if (milk.kind === session.destination && volumeMl > 0) {
+    if (milk.kind === 'pitcher') {
+      return createSuccess({ ...log, pitcher: updatePitcherEntry(milk.pitcher, milk.entry, { volumeMl, pumpedAt }) })
+    }
+    if (milk.kind === 'bag') {
+      return storeSessionMilk(log, { session, form, pumpedAt, replacedBags: milk.bags }, context)
+    }
+  }
+  return storeSessionMilk(removeSessionMilk(log, milk), { session, form, pumpedAt, replacedBags: [] }, context)
+}
+
+/** Saves an edited session. Untouched milk follows the edit; touched milk keeps its volume and destination. */
+export function saveSessionEdit(log: Log, form: SessionForm, context: RuleContext): Result<Log, EditSessionError> {
+  const storedSession = findSession(log.sessions, form.id)
+  if (!storedSession) {
+    return createFailure('session_not_found')
+  }
+  const { destination } = findSessionMilk(log, storedSession).kind === 'touched' ? storedSession : form
+  const validation = validateSessionForm({ ...form, destination }, context.nowMs)
+  if (!validation.ok) {
+    return validation
+  }
+  const session = validation.value
+  const savedLog = changeSessions(removeSessionEditDraft(log, form.id), { removed: [storedSession], added: [session] })
+  return updateSessionMilk(savedLog, { storedSession, session, form }, context)
+}
+
+/** Deletes a session and, if `removesMilk` is set, its untouched milk. */
+export function deleteSession(log: Log, sessionId: string, removesMilk: boolean): Result<Log, 'session_not_found'> {
+  const session = findSession(log.sessions, sessionId)
+  if (!session) {
+    return createFailure('session_not_found')
+  }
+  const logWithoutSession = changeSessions(removeSessionEditDraft(log, sessionId), { removed: [session] })
+  return createSuccess(removesMilk ? removeSessionMilk(logWithoutSession, findSessionMilk(log, session)) : logWithoutSession)
+}
