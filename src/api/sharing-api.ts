@@ -1,0 +1,6 @@
+// Scaffold.
+export type SharingApi = object
+
+export function createSharingApi(_baseUrl: string | undefined): SharingApi {
+  return {}
+}

@@ -1,0 +1,6 @@
+// Scaffold.
+export type Billing = object
+
+export function createPhoneBilling(): Billing {
+  return {}
+}

@@ -1,0 +1,6 @@
+// Scaffold.
+export type Biometrics = object
+
+export function createPhoneBiometrics(): Biometrics {
+  return {}
+}

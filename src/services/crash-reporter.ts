@@ -1,0 +1,6 @@
+// Scaffold.
+export type CrashReporter = object
+
+export function createPhoneCrashReporter(): CrashReporter {
+  return {}
+}

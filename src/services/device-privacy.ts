@@ -1,0 +1,6 @@
+// Scaffold.
+export type DevicePrivacy = object
+
+export function createPhoneDevicePrivacy(): DevicePrivacy {
+  return {}
+}

@@ -1,0 +1,6 @@
+// Scaffold.
+export type Files = object
+
+export function createPhoneFiles(): Files {
+  return {}
+}

@@ -1,0 +1,6 @@
+// Scaffold.
+export type Notifier = object
+
+export function createPhoneNotifier(): Notifier {
+  return {}
+}

@@ -1,0 +1,6 @@
+// Scaffold.
+export type SecureStore = object
+
+export function createPhoneSecureStore(): SecureStore {
+  return {}
+}

@@ -1,0 +1,6 @@
+// Scaffold.
+export type Shortcuts = object
+
+export function createPhoneShortcuts(): Shortcuts {
+  return {}
+}

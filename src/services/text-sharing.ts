@@ -1,0 +1,6 @@
+// Scaffold.
+export type TextSharing = object
+
+export function createPhoneTextSharing(): TextSharing {
+  return {}
+}

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './subscription'
+
+// Scaffold.
+export function startBackupSubscriber(): Unsubscribe {
+  return () => {}
+}

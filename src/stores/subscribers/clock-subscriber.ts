@@ -1,0 +1,40 @@
+import { computeElapsedMs, getRunningDraft, isTimerPaused } from '@/domain/pump/timer'
+import { MINUTE_MS, SECOND_MS } from '@/domain/time'
+
+import { combineSubscriptions, subscribeToForeground } from './subscription'
+
+import type { Unsubscribe } from './subscription'
+import type { Services } from '@/services/services'
+import type { Stores } from '@/stores/stores'
+
+/** Advances the clock on each full minute, and on each full second of a running timer. */
+export function startClockSubscriber({ clockStore, logStore }: Stores, { appLifecycle }: Services): Unsubscribe {
+  let timeout: ReturnType<typeof setTimeout> | undefined
+
+  function scheduleTick(): void {
+    const nowMs = Date.now()
+    const draft = getRunningDraft(logStore.getState().log.sessionDraft)
+    const delayMs = draft && !isTimerPaused(draft)
+      ? SECOND_MS - computeElapsedMs(draft, nowMs) % SECOND_MS
+      : MINUTE_MS - nowMs % MINUTE_MS
+    clearTimeout(timeout)
+    timeout = setTimeout(handleTick, delayMs)
+  }
+
+  function handleTick(): void {
+    const tickMs = Date.now()
+    const isSameMinute = Math.floor(tickMs / MINUTE_MS) === Math.floor(clockStore.getState().nowMs / MINUTE_MS)
+    clockStore.setState(isSameMinute ? { tickMs } : { tickMs, nowMs: tickMs })
+    scheduleTick()
+  }
+
+  scheduleTick()
+  return combineSubscriptions([
+    logStore.subscribe(scheduleTick),
+    subscribeToForeground(appLifecycle, () => {
+      clockStore.refreshClock()
+      scheduleTick()
+    }),
+    () => clearTimeout(timeout),
+  ])
+}
