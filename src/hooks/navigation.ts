@@ -1,0 +1,18 @@
+import { router } from 'expo-router'
+
+import type { PremiumFeature } from '@/domain/limits'
+
+/** Goes back, or to Home if a link opened this screen directly. */
+export function closeScreen(): void {
+  if (router.canGoBack()) {
+    router.back()
+  }
+  else {
+    router.replace('/')
+  }
+}
+
+/** Opens the upgrade prompt above the current screen, so that closing it returns to the task. */
+export function openUpgradePrompt(reason: PremiumFeature): void {
+  router.navigate({ pathname: '/premium', params: { reason } })
+}

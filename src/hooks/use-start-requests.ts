@@ -1,0 +1,6 @@
+import { useStores } from './use-stores'
+
+// Scaffold.
+export function useStartRequests(): void {
+  useStores()
+}
