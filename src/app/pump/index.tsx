@@ -1,0 +1,20 @@
+import { Redirect, useLocalSearchParams } from 'expo-router'
+
+import { PumpTimer } from '@/components/pump/pump-timer'
+import { SessionEntry } from '@/components/pump/session-entry'
+import { useLog } from '@/hooks/use-log'
+import { useRetainedValue } from '@/hooks/use-retained-value'
+
+import type { ReactNode } from 'react'
+
+export default function PumpRoute(): ReactNode {
+  const { intent } = useLocalSearchParams<{ intent?: 'start' }>()
+  const draft = useRetainedValue(useLog(log => log.sessionDraft))
+
+  if (!draft) {
+    return <Redirect href="/" />
+  }
+  return draft.state === 'running'
+    ? <PumpTimer draft={draft} />
+    : <SessionEntry draft={draft} offersNextTimer={intent === 'start'} />
+}

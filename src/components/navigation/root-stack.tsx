@@ -1,0 +1,50 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router'
+import { useReducedMotion } from 'react-native-reanimated'
+
+import { useDevice } from '@/hooks/use-device'
+import { useTheme } from '@/hooks/use-theme'
+
+import type { ReactNode } from 'react'
+
+/** Declares which role can open each route. A refused route falls back to the first allowed one. */
+export function RootStack(): ReactNode {
+  const { role } = useDevice()
+  const { colors, isDark } = useTheme()
+  const isMotionReduced = useReducedMotion()
+  const baseTheme = isDark ? DarkTheme : DefaultTheme
+  // Tasks slide up as cards. A native modal would cover the toast, the sheet and the lock screen.
+  const taskOptions = { animation: isMotionReduced ? 'none' : 'slide_from_bottom', animationDuration: 250 } as const
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
+      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+        <Stack.Protected guard={role === 'parent'}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="bag" options={taskOptions} />
+          <Stack.Screen name="daycare" options={taskOptions} />
+          <Stack.Screen name="feed" options={taskOptions} />
+          <Stack.Screen name="portion" options={taskOptions} />
+          <Stack.Screen name="backup" />
+          <Stack.Screen name="export" />
+          <Stack.Screen name="pitcher" />
+          <Stack.Screen name="reminders" />
+          <Stack.Screen name="sharing" />
+          <Stack.Screen name="shortcuts" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === null}>
+          <Stack.Screen name="welcome" />
+          <Stack.Screen name="setup" />
+        </Stack.Protected>
+        <Stack.Protected guard={role !== null}>
+          <Stack.Screen name="partner" />
+          <Stack.Screen name="privacy" />
+          <Stack.Screen name="storage-guide" />
+        </Stack.Protected>
+        {/* The start link works in every role and before first run, so a pump's screens do too. */}
+        <Stack.Screen name="pump/index" options={taskOptions} />
+        <Stack.Screen name="session" options={taskOptions} />
+        <Stack.Screen name="premium" options={taskOptions} />
+      </Stack>
+    </ThemeProvider>
+  )
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+
+// Scaffold.
+export function SharingRow(): ReactNode {
+  return null
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+
+// Scaffold.
+export function StashShortcut(): ReactNode {
+  return null
+}
