@@ -1,0 +1,6 @@
+import type { TextSharing } from '@/services/text-sharing'
+
+// Scaffold.
+export function createBrowserTextSharing(): TextSharing {
+  return {}
+}

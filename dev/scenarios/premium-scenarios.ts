@@ -1,0 +1,4 @@
+import type { Scenario } from './scenario'
+
+// Scaffold.
+export const PREMIUM_SCENARIOS: Record<string, Scenario> = {}
