@@ -1,0 +1,67 @@
+import { expect, test } from '../support/fixtures'
+
+test('a new user gets from first run to a saved pump', async ({ app }) => {
+  await app.openApp('first-run')
+  await app.pressButton('Continue')
+  await app.pressButton('I understand')
+
+  await app.pressButton('Start Pump')
+  await app.pressButton('Stop')
+  await app.enterText('Left amount', '2,5')
+  await app.pressButton('Save')
+
+  await expect(app.getText('2.5 oz')).toBeVisible()
+})
+
+test('acceptance check 2: the draft survives a kill', async ({ app }) => {
+  await app.openApp('empty')
+  await app.pressButton('Start Pump')
+  await app.enterText('Left amount', '60')
+
+  await app.relaunchApp()
+
+  await expect(app.getInput('Left amount')).toHaveValue('60')
+})
+
+test('acceptance check 3: a forgotten timer is saved with the chosen end', async ({ app, page }) => {
+  await app.openApp('empty')
+  await app.pressButton('Start Pump')
+  await page.clock.fastForward('01:01:00')
+
+  await app.pressButton(/^Ended at/)
+  await app.pickDateTime('15:05')
+  await app.pressButton('Set end time')
+  await app.pressButton('Close')
+  await app.pressButton('Discard changes')
+  await app.pressButton(/^Last pump/)
+
+  await expect(app.getText(/^2:40 PM – 3:05 PM/)).toBeVisible()
+})
+
+test('a double tap on Stop does not save the pump', async ({ app, page }) => {
+  await app.openApp('empty,running-timer')
+
+  await page.getByRole('button', { name: 'Stop' }).dblclick()
+
+  await expect(app.getText('How much?')).toBeVisible()
+})
+
+test('a double tap on Save does not start another pump', async ({ app, page }) => {
+  await app.openApp('empty,stopped-draft')
+
+  await page.getByRole('button', { name: 'Save' }).dblclick()
+
+  await expect(app.getText('1 pump · 20 min')).toBeVisible()
+  await expect(app.getText('Start Pump')).toBeVisible()
+})
+
+test('typing in the middle of a note keeps the caret position', async ({ app, page }) => {
+  await app.openApp('empty,stopped-draft')
+  await app.pressButton(/^Note/)
+  await app.enterText('Note', 'valves')
+
+  await page.keyboard.press('Home')
+  await page.keyboard.type('New ')
+
+  await expect(app.getInput('Note')).toHaveValue('New valves')
+})

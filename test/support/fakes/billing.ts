@@ -1,0 +1,4 @@
+// Scaffold.
+export function createTestBilling(_isPurchased = false) {
+  return {}
+}

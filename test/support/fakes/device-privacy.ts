@@ -1,0 +1,4 @@
+// Scaffold.
+export function createTestDevicePrivacy() {
+  return {}
+}
