@@ -3,7 +3,6 @@ import { RootStack } from '@/components/navigation/root-stack'
 import { ForgottenTimerPrompt } from '@/components/pump/forgotten-timer-prompt'
 import { SheetHost } from '@/components/ui/sheet-host'
 import { ToastHost } from '@/components/ui/toast-host'
-import { useDraftRecovery } from '@/hooks/use-draft-recovery'
 import { useIsLocked } from '@/hooks/use-is-locked'
 import { useNotificationResponses } from '@/hooks/use-notification-responses'
 import { useStartRequests } from '@/hooks/use-start-requests'
@@ -15,7 +14,6 @@ export const unstable_settings = { anchor: '(tabs)' }
 
 export default function RootLayout(): ReactNode {
   const isLocked = useIsLocked()
-  useDraftRecovery()
   useStartRequests()
   useNotificationResponses()
 

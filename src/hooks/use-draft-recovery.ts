@@ -1,5 +1,5 @@
-import { router, useNavigationContainerRef } from 'expo-router'
-import { useEffect } from 'react'
+import { router, useIsFocused } from 'expo-router'
+import { useEffect, useEffectEvent } from 'react'
 
 import { useStores } from './use-stores'
 
@@ -22,17 +22,16 @@ function findDraftHref(log: Log): Href | null {
   return bagDraft ? { pathname: '/bag', params: { bagId: bagDraft.bagId ?? undefined } } : null
 }
 
-/** Reopens the running timer or an unsaved form once, when the app launches onto Home. */
+/** Reopens the running timer or an unsaved form when Home mounts, unless a link has opened a screen above it. */
 export function useDraftRecovery(): void {
   const { logStore } = useStores()
-  const navigationRef = useNavigationContainerRef()
+  const isFocused = useIsFocused()
 
-  useEffect(() => {
-    // `usePathname` is still "/" during Android's first render of a launch link.
-    const isOnHome = navigationRef.getCurrentRoute()?.name === 'index'
-    const draftHref = isOnHome ? findDraftHref(logStore.getState().log) : null
-    if (draftHref) {
+  const openDraft = useEffectEvent(() => {
+    const draftHref = findDraftHref(logStore.getState().log)
+    if (isFocused && draftHref) {
       router.navigate(draftHref)
     }
-  }, [logStore, navigationRef])
+  })
+  useEffect(() => openDraft(), [])
 }

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/row'
 import { Screen } from '@/components/ui/screen'
 import { useToday } from '@/hooks/use-clock'
 import { useEntitlement } from '@/hooks/use-device'
+import { useDraftRecovery } from '@/hooks/use-draft-recovery'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useServices } from '@/hooks/use-services'
 
@@ -22,6 +23,7 @@ export default function HomeRoute(): ReactNode {
   const { formatLongDate } = useFormatter()
   const today = useToday()
   const isAdFree = useEntitlement('no_ads')
+  useDraftRecovery()
 
   return (
     <Screen isTab title="Today" overline={formatLongDate(today)} footer={<HomeActions />}>
