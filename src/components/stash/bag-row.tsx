@@ -1,0 +1,49 @@
+import { Badge } from '@/components/ui/badge'
+import { Checkmark } from '@/components/ui/checkmark'
+import { ListRow } from '@/components/ui/list-row'
+import { MilkDrawing } from '@/components/ui/milk-drawing'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
+import { useFormatter } from '@/hooks/use-formatter'
+
+import { CountdownBadge } from './countdown-badge'
+import { LOCATIONS } from './locations'
+
+import type { ListRowProps } from '@/components/ui/list-row'
+import type { Bag } from '@/domain/records/bag'
+import type { ReactNode } from 'react'
+
+interface BagRowProps extends Pick<ListRowProps, 'onPress' | 'onLongPress'> {
+  bag: Bag
+  /** Set it in a list that mixes locations. */
+  showsLocation?: boolean
+  /** Makes the row a choice with a checkmark. */
+  selection?: { role: 'checkbox' | 'radio', isChecked: boolean }
+}
+
+/** A `ListGroup` row with a bag's volume, pump time, label and countdown. */
+export function BagRow({ bag, showsLocation, selection, ...pressProps }: BagRowProps): ReactNode {
+  const { formatRelativeDate, formatTime, formatVolume } = useFormatter()
+  const isCountdownInline = useCompactLayout() || selection !== undefined
+  const location = LOCATIONS[bag.location]
+  const pumpedText = `${formatRelativeDate(bag.pumpedAt)} · ${formatTime(bag.pumpedAt)}`
+  const countdown = <CountdownBadge expiresAt={bag.expiresAt} />
+
+  return (
+    <ListRow
+      {...pressProps}
+      role={selection?.role ?? 'button'}
+      aria-checked={selection?.isChecked}
+      leading={<MilkDrawing container="bag" tone={location.tone} volumeMl={bag.remainingMl} height={44} />}
+      title={formatVolume(bag.remainingMl) + (showsLocation ? ` · ${location.label}` : '')}
+      titleAccessory={(
+        <>
+          {bag.state === 'packed' && <Badge tone="accent" label="Packed" />}
+          {bag.thawedAt !== null && <Badge tone="freezer" label="Thawed" />}
+          {isCountdownInline && countdown}
+        </>
+      )}
+      subtitle={bag.label ? `${pumpedText}\n${bag.label}` : pumpedText}
+      trailing={selection ? <Checkmark isChecked={selection.isChecked} /> : !isCountdownInline && countdown}
+    />
+  )
+}
