@@ -34,6 +34,10 @@ export function isArchivedBag(bag: Bag): boolean {
   return bag.state === 'used' || bag.state === 'discarded'
 }
 
+export function isFrozenBag(bag: Bag): boolean {
+  return bag.location !== 'fridge'
+}
+
 export function compareByPumpedAt(first: Pick<Bag, 'pumpedAt'>, second: Pick<Bag, 'pumpedAt'>): number {
   return first.pumpedAt - second.pumpedAt
 }

@@ -49,3 +49,7 @@ export function isExpired(milk: Perishable, instantMs: number): boolean {
 export function isExpiringSoon(milk: Perishable, nowMs: number): boolean {
   return !isExpired(milk, nowMs) && isExpired(milk, nowMs + EXPIRY_WARNING_MS)
 }
+
+export function getEarliestExpiry(containers: readonly Perishable[]): number {
+  return containers.reduce((earliestMs, { expiresAt }) => Math.min(earliestMs, expiresAt), Infinity)
+}

@@ -19,18 +19,22 @@ export function listAvailableBags(bags: Log['bags'], nowMs: number): Bag[] {
   return bags.filter(bag => !isExpired(bag, nowMs))
 }
 
+export function sumRemainingMl(bags: readonly Bag[]): number {
+  return sumMl(bags.map(bag => bag.remainingMl))
+}
+
 export function computeStashTotals({ bags, pitcher }: Pick<Log, 'bags' | 'pitcher'>, nowMs: number): StashTotals {
   const availableBags = listAvailableBags(bags, nowMs)
   const pitcherMl = getUsablePitcher(pitcher, nowMs)?.volumeMl ?? 0
 
-  function listVolumesMl(location: BagLocation): number[] {
-    return availableBags.filter(bag => bag.location === location).map(bag => bag.remainingMl)
+  function sumLocationMl(location: BagLocation): number {
+    return sumRemainingMl(availableBags.filter(bag => bag.location === location))
   }
 
   const volumeMlByLocation = {
-    fridge: sumMl([pitcherMl, ...listVolumesMl('fridge')]),
-    freezer: sumMl(listVolumesMl('freezer')),
-    deep_freezer: sumMl(listVolumesMl('deep_freezer')),
+    fridge: sumMl([pitcherMl, sumLocationMl('fridge')]),
+    freezer: sumLocationMl('freezer'),
+    deep_freezer: sumLocationMl('deep_freezer'),
   }
   return { totalMl: sumMl(Object.values(volumeMlByLocation)), volumeMlByLocation, pitcherMl, bagCount: availableBags.length }
 }
