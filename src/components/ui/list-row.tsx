@@ -20,6 +20,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
   /** Follows the title on its line: a `Badge`. */
   titleAccessory?: ReactNode
   subtitle?: string
+  /** A last line that is cut off at the row's width: a note. */
+  excerpt?: string
   icon?: LucideIcon
   /** Colors the icon. `danger` also colors the title. */
   tone?: Tone
@@ -50,7 +52,7 @@ const useStyles = createThemedStyles(colors => ({
 }))
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, titleAccessory, subtitle, icon, tone, leading, value, trailing, onPress, isDisabled, ...controlProps } = props
+  const { title, titleAccessory, subtitle, excerpt, icon, tone, leading, value, trailing, onPress, isDisabled, ...rest } = props
   const styles = useStyles()
   const chevron = onPress && <View style={styles.chevron}><Icon icon={ChevronRight} size={18} color="textSecondary" /></View>
   const content = (
@@ -63,6 +65,7 @@ export function ListRow(props: ListRowProps): ReactNode {
             {titleAccessory}
           </Row>
           {subtitle ? <Text variant="bodySmall" color="textSecondary">{subtitle}</Text> : null}
+          {excerpt ? <Text variant="caption" color="textSecondary" numberOfLines={1}>{excerpt}</Text> : null}
         </View>
         {value ? <Text variant="bodySmall" color="textSecondary" style={styles.value}>{value}</Text> : null}
       </Row>
@@ -70,6 +73,6 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   )
   return onPress
-    ? <Touchable {...controlProps} disabled={isDisabled} onPress={onPress} style={styles.row}>{content}</Touchable>
+    ? <Touchable {...rest} disabled={isDisabled} onPress={onPress} style={styles.row}>{content}</Touchable>
     : <View style={styles.row}>{content}</View>
 }
