@@ -8,7 +8,8 @@ export const FREE_HISTORY_DAYS = 30
 export const FREE_BAG_LIMIT = 20
 
 /** What the free version limits or lacks. The upgrade prompt takes one as its `reason`. */
-export type PremiumFeature = 'history' | 'bags' | 'expiry_alerts' | 'trends' | 'widget' | 'app_lock' | 'sharing' | 'no_ads'
+export const PREMIUM_FEATURES = ['history', 'bags', 'expiry_alerts', 'trends', 'widget', 'app_lock', 'sharing', 'no_ads'] as const
+export type PremiumFeature = typeof PREMIUM_FEATURES[number]
 
 export function getEntitlements(isPremium: boolean): Record<PremiumFeature, boolean> {
   return {
