@@ -1,6 +1,5 @@
 import type { DevicePrivacy } from '@/services/device-privacy'
 
-// Scaffold.
 export function createBrowserDevicePrivacy(): DevicePrivacy {
-  return {}
+  return { setHiddenInAppSwitcher: () => {}, isSystemDialogOpen: () => false }
 }

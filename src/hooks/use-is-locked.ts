@@ -1,7 +1,7 @@
+import { useStore } from 'zustand'
+
 import { useStores } from './use-stores'
 
-// Scaffold.
 export function useIsLocked(): boolean {
-  useStores()
-  return false
+  return useStore(useStores().lockStore, state => state.isLocked)
 }

@@ -1,4 +1,3 @@
-// Scaffold.
 export function createTestDevicePrivacy() {
-  return {}
+  return { setHiddenInAppSwitcher: jest.fn(), isSystemDialogOpen: jest.fn(() => false) }
 }
