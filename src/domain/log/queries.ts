@@ -3,7 +3,7 @@ import { DAY_MS, getDayKey, getUtcMidnightMs } from '@/domain/time'
 import { findLatestRecord, getMonthKey, listMonthKeys, listMonthRecords } from './monthly-collection'
 
 import type { Log } from './log'
-import type { MonthlyCollection } from './monthly-collection'
+import type { MonthKey, MonthlyCollection } from './monthly-collection'
 import type { Bag } from '@/domain/records/bag'
 import type { Feed } from '@/domain/records/feed'
 import type { Session } from '@/domain/records/session'
@@ -20,24 +20,31 @@ export function getFeedDay(feed: Feed, dayStartHour: number): DayKey {
   return getDayKey(feed.fedAt, feed.utcOffsetMinutes, dayStartHour)
 }
 
+function widenRange({ firstDay, lastDay }: DayRange): { startMs: number, endMs: number } {
+  return { startMs: getUtcMidnightMs(firstDay) - QUERY_MARGIN_MS, endMs: getUtcMidnightMs(lastDay) + QUERY_MARGIN_MS }
+}
+
+/** Returns the stored months that can hold a record of the days in `range`, oldest first. */
+export function listMonthKeysInRange(collection: MonthlyCollection<unknown>, range: DayRange): MonthKey[] {
+  const { startMs, endMs } = widenRange(range)
+  const firstMonthKey = getMonthKey(startMs)
+  const lastMonthKey = getMonthKey(endMs)
+  return listMonthKeys(collection).filter(monthKey => monthKey >= firstMonthKey && monthKey <= lastMonthKey)
+}
+
 function listRecordsInRange<Item extends { utcOffsetMinutes: number }>(
   collection: MonthlyCollection<Item>,
-  { firstDay, lastDay }: DayRange,
+  range: DayRange,
   dayStartHour: number,
   getInstantMs: (record: Item) => number,
 ): Item[] {
-  const startMs = getUtcMidnightMs(firstDay) - QUERY_MARGIN_MS
-  const endMs = getUtcMidnightMs(lastDay) + QUERY_MARGIN_MS
-  const firstMonthKey = getMonthKey(startMs)
-  const lastMonthKey = getMonthKey(endMs)
-
-  return listMonthKeys(collection)
-    .filter(monthKey => monthKey >= firstMonthKey && monthKey <= lastMonthKey)
+  const { startMs, endMs } = widenRange(range)
+  return listMonthKeysInRange(collection, range)
     .flatMap(monthKey => listMonthRecords(collection, monthKey))
     .filter(record => getInstantMs(record) >= startMs && getInstantMs(record) <= endMs)
     .filter((record) => {
       const day = getDayKey(getInstantMs(record), record.utcOffsetMinutes, dayStartHour)
-      return day >= firstDay && day <= lastDay
+      return day >= range.firstDay && day <= range.lastDay
     })
 }
 
