@@ -1,4 +1,4 @@
-import { changeSessions } from '@/domain/log/log'
+import { changeFeeds, changeSessions } from '@/domain/log/log'
 import { findSession } from '@/domain/log/queries'
 import { updatePitcherEntry } from '@/domain/pitcher/pitcher-entries'
 import { getSessionTotalMl } from '@/domain/records/session'
@@ -7,12 +7,13 @@ import { isExpired } from '@/domain/stash/expiry'
 
 import { validateSessionForm } from './session-form'
 import { backdateSessionMilk, findSessionMilk, listMilkBags, removeSessionMilk } from './session-milk'
-import { getMilkPumpedAt, storeSessionMilk } from './store-milk'
+import { createFreshFeed, getMilkPumpedAt, storeSessionMilk } from './store-milk'
 
 import type { SessionFormError } from './session-form'
 import type { SessionMilk } from './session-milk'
 import type { StoreMilkError } from './store-milk'
 import type { Log, RuleContext } from '@/domain/log/log'
+import type { Feed } from '@/domain/records/feed'
 import type { Destination, Session } from '@/domain/records/session'
 import type { SessionForm } from '@/domain/records/session-draft'
 import type { Result } from '@/domain/result'
@@ -24,6 +25,7 @@ interface SessionEdit {
   storedSession: Session
   session: Session
   form: SessionForm
+  milk: SessionMilk
 }
 
 export function removeSessionEditDraft(log: Log, sessionId: string): Log {
@@ -43,7 +45,7 @@ export function findTransferError(milk: SessionMilk, destination: Destination | 
 }
 
 /** Returns the milk's pump time after an edit. It moves later only if the session's start does. */
-function resolvePumpedAt({ storedSession, session }: SessionEdit, milk: SessionMilk, nowMs: number): number {
+function resolvePumpedAt({ storedSession, session, milk }: SessionEdit, nowMs: number): number {
   const pumpedAt = getMilkPumpedAt(session.startedAt, nowMs)
   const containers = milk.kind === 'pitcher' ? [milk.entry] : listMilkBags(milk)
   return session.startedAt > storedSession.startedAt
@@ -51,27 +53,30 @@ function resolvePumpedAt({ storedSession, session }: SessionEdit, milk: SessionM
     : Math.min(pumpedAt, ...containers.map(container => container.pumpedAt))
 }
 
-function updateSessionMilk(log: Log, edit: SessionEdit, context: RuleContext): Result<Log, EditSessionError> {
-  const { storedSession, session, form } = edit
-  const milk = findSessionMilk(log, storedSession)
-  if (milk.kind === 'touched') {
-    return createSuccess(session.startedAt < storedSession.startedAt ? backdateSessionMilk(log, session) : log)
-  }
+/** The feed keeps its own time unless the session's end has changed. */
+function updateFreshFeed(feed: Feed, { storedSession, session }: SessionEdit, context: RuleContext): Feed {
+  const timedFeed = session.endedAt === storedSession.endedAt ? feed : createFreshFeed(session, context)
+  return { ...timedFeed, id: feed.id, amountMl: getSessionTotalMl(session) }
+}
+
+function updateUntouchedMilk(log: Log, edit: SessionEdit, context: RuleContext): Result<Log, EditSessionError> {
+  const { session, form, milk } = edit
   const transferError = findTransferError(milk, session.destination, context.nowMs)
   if (transferError) {
     return createFailure(transferError)
   }
-  const volumeMl = getSessionTotalMl(session)
-  const pumpedAt = resolvePumpedAt(edit, milk, context.nowMs)
-  if (milk.kind === session.destination && volumeMl > 0) {
-    if (milk.kind === 'pitcher') {
-      return createSuccess({ ...log, pitcher: updatePitcherEntry(milk.pitcher, milk.entry, { volumeMl, pumpedAt }) })
-    }
-    if (milk.kind === 'bag') {
-      return storeSessionMilk(log, { session, form, pumpedAt, replacedBags: milk.bags }, context)
-    }
+  const pumpedAt = resolvePumpedAt(edit, context.nowMs)
+  const keepsDestination = milk.kind === session.destination && getSessionTotalMl(session) > 0
+  if (keepsDestination && milk.kind === 'pitcher') {
+    const pitcher = updatePitcherEntry(milk.pitcher, milk.entry, { volumeMl: getSessionTotalMl(session), pumpedAt })
+    return createSuccess({ ...log, pitcher })
   }
-  return storeSessionMilk(removeSessionMilk(log, milk), { session, form, pumpedAt, replacedBags: [] }, context)
+  if (keepsDestination && milk.kind === 'fresh') {
+    return createSuccess(changeFeeds(log, { removed: [milk.feed], added: [updateFreshFeed(milk.feed, edit, context)] }))
+  }
+  return keepsDestination
+    ? storeSessionMilk(log, { session, form, pumpedAt, replacedBags: listMilkBags(milk) }, context)
+    : storeSessionMilk(removeSessionMilk(log, milk), { session, form, pumpedAt, replacedBags: [] }, context)
 }
 
 /** Saves an edited session. Untouched milk follows the edit; touched milk keeps its volume and destination. */
@@ -80,14 +85,18 @@ export function saveSessionEdit(log: Log, form: SessionForm, context: RuleContex
   if (!storedSession) {
     return createFailure('session_not_found')
   }
-  const { destination } = findSessionMilk(log, storedSession).kind === 'touched' ? storedSession : form
+  const milk = findSessionMilk(log, storedSession)
+  const { destination } = milk.kind === 'touched' ? storedSession : form
   const validation = validateSessionForm({ ...form, destination }, context.nowMs)
   if (!validation.ok) {
     return validation
   }
   const session = validation.value
   const savedLog = changeSessions(removeSessionEditDraft(log, form.id), { removed: [storedSession], added: [session] })
-  return updateSessionMilk(savedLog, { storedSession, session, form }, context)
+  if (milk.kind === 'touched') {
+    return createSuccess(session.startedAt < storedSession.startedAt ? backdateSessionMilk(savedLog, session) : savedLog)
+  }
+  return updateUntouchedMilk(savedLog, { storedSession, session, form, milk }, context)
 }
 
 /** Deletes a session and, if `removesMilk` is set, its untouched milk. */

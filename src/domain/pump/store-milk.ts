@@ -51,7 +51,7 @@ function storeInBags(log: Log, request: StoreMilkRequest, context: RuleContext):
   return createSuccess(changeBags(log, { removed: replacedBags, added: bags }))
 }
 
-function createFreshFeed(session: Session, { nowMs, createId }: RuleContext): Feed {
+export function createFreshFeed(session: Session, { nowMs, createId }: RuleContext): Feed {
   return {
     id: createId(),
     fedAt: Math.min(session.endedAt ?? session.startedAt, nowMs),
