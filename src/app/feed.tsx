@@ -1,8 +1,29 @@
-import { Screen } from '@/components/ui/screen'
+import { useLocalSearchParams } from 'expo-router'
 
+import { FeedForm } from '@/components/feeds/feed-form'
+import { MissingFeed } from '@/components/feeds/missing-feed'
+import { findFeed } from '@/domain/feeds/feed-queries'
+import { useFormLog } from '@/hooks/use-form-log'
+
+import type { FeedPreset } from '@/domain/feeds/feed-drafts'
 import type { ReactNode } from 'react'
 
-// Scaffold.
+function getPreset(bagId: string | undefined, source: string | undefined): FeedPreset | null {
+  if (bagId) {
+    return { source: 'stash', bagId }
+  }
+  return source === 'pitcher' ? { source, bagId: null } : null
+}
+
 export default function FeedRoute(): ReactNode {
-  return <Screen title="Feed" navigation="back">{null}</Screen>
+  const { feedId, bagId, source } = useLocalSearchParams<{ feedId?: string, bagId?: string, source?: string }>()
+  const { log, closeForm } = useFormLog()
+
+  if (!feedId) {
+    return <FeedForm log={log} storedFeed={null} preset={getPreset(bagId, source)} onFinish={closeForm} />
+  }
+  const storedFeed = findFeed(log.feeds, feedId)
+  return storedFeed
+    ? <FeedForm key={feedId} log={log} storedFeed={storedFeed} preset={null} onFinish={closeForm} />
+    : <MissingFeed feedId={feedId} />
 }

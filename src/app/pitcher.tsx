@@ -1,8 +1,11 @@
-import { Screen } from '@/components/ui/screen'
+import { EmptyPitcher } from '@/components/pitcher/empty-pitcher'
+import { OpenPitcher } from '@/components/pitcher/open-pitcher'
+import { getOpenPitcher } from '@/domain/pitcher/pitcher-entries'
+import { useLog } from '@/hooks/use-log'
 
 import type { ReactNode } from 'react'
 
-// Scaffold.
 export default function PitcherRoute(): ReactNode {
-  return <Screen title="Pitcher" navigation="back">{null}</Screen>
+  const pitcher = getOpenPitcher(useLog(log => log.pitcher))
+  return pitcher ? <OpenPitcher pitcher={pitcher} /> : <EmptyPitcher />
 }

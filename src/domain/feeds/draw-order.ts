@@ -1,11 +1,8 @@
+import { isFrozenBag } from '@/domain/records/bag'
 import { isExpired, isExpiringSoon } from '@/domain/stash/expiry'
 
 import type { Log } from '@/domain/log/log'
 import type { Bag } from '@/domain/records/bag'
-
-function isInFridge(bag: Bag): boolean {
-  return bag.location === 'fridge'
-}
 
 /** Returns the active and packed bags that had been pumped and had not expired at `instantMs`, oldest first. */
 export function listFeedableBags(bags: Log['bags'], instantMs: number): Bag[] {
@@ -15,12 +12,12 @@ export function listFeedableBags(bags: Log['bags'], instantMs: number): Bag[] {
 /** Returns the bags that an automatic draw at `instantMs` can take, in the order in which it takes them. */
 export function listBagsInDrawOrder(bags: Log['bags'], instantMs: number, isFridgeFirst: boolean): Bag[] {
   const activeBags = listFeedableBags(bags, instantMs).filter(bag => bag.state === 'active')
-  return isFridgeFirst ? [...activeBags.filter(isInFridge), ...activeBags.filter(bag => !isInFridge(bag))] : activeBags
+  return isFridgeFirst ? [...activeBags.filter(bag => !isFrozenBag(bag)), ...activeBags.filter(isFrozenBag)] : activeBags
 }
 
 /** Returns true if "Fridge first" is a choice for `drawableBags`. */
 export function hasFridgeAndFrozenBags(drawableBags: readonly Bag[]): boolean {
-  return drawableBags.some(isInFridge) && !drawableBags.every(isInFridge)
+  return drawableBags.some(isFrozenBag) && !drawableBags.every(isFrozenBag)
 }
 
 /** Returns the first to expire of the `drawableBags` that are not drawn on and expire within 24 hours. */
