@@ -1,4 +1,3 @@
-import type { Scenario } from './scenario'
+import { createFlagScenarios } from './scenario'
 
-// Scaffold.
-export const SHORTCUT_SCENARIOS: Record<string, Scenario> = {}
+export const SHORTCUT_SCENARIOS = createFlagScenarios(['shortcuts-ios', 'shortcuts-old-system', 'shortcuts-refused'])
