@@ -1,8 +1,11 @@
-import { Screen } from '@/components/ui/screen'
+import { useLocalSearchParams } from 'expo-router'
+
+import { AddBagForm } from '@/components/stash/add-bag-form'
+import { EditBagForm } from '@/components/stash/edit-bag-form'
 
 import type { ReactNode } from 'react'
 
-// Scaffold.
 export default function BagRoute(): ReactNode {
-  return <Screen title="Bag" navigation="back">{null}</Screen>
+  const { bagId } = useLocalSearchParams<{ bagId?: string }>()
+  return bagId ? <EditBagForm bagId={bagId} /> : <AddBagForm />
 }

@@ -5,6 +5,7 @@ import { MilkDrawing } from '@/components/ui/milk-drawing'
 import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 
+import { describePumpTime } from './bag-messages'
 import { CountdownBadge } from './countdown-badge'
 import { LOCATIONS } from './locations'
 
@@ -22,10 +23,10 @@ interface BagRowProps extends Pick<ListRowProps, 'onPress' | 'onLongPress'> {
 
 /** A `ListGroup` row with a bag's volume, pump time, label and countdown. */
 export function BagRow({ bag, showsLocation, selection, ...pressProps }: BagRowProps): ReactNode {
-  const { formatRelativeDate, formatTime, formatVolume } = useFormatter()
+  const formatter = useFormatter()
   const isCountdownInline = useCompactLayout() || selection !== undefined
   const location = LOCATIONS[bag.location]
-  const pumpedText = `${formatRelativeDate(bag.pumpedAt)} · ${formatTime(bag.pumpedAt)}`
+  const pumpedText = describePumpTime(bag.pumpedAt, formatter)
   const countdown = <CountdownBadge expiresAt={bag.expiresAt} />
 
   return (
@@ -34,7 +35,7 @@ export function BagRow({ bag, showsLocation, selection, ...pressProps }: BagRowP
       role={selection?.role ?? 'button'}
       aria-checked={selection?.isChecked}
       leading={<MilkDrawing container="bag" tone={location.tone} volumeMl={bag.remainingMl} height={44} />}
-      title={formatVolume(bag.remainingMl) + (showsLocation ? ` · ${location.label}` : '')}
+      title={formatter.formatVolume(bag.remainingMl) + (showsLocation ? ` · ${location.label}` : '')}
       titleAccessory={(
         <>
           {bag.state === 'packed' && <Badge tone="accent" label="Packed" />}

@@ -50,6 +50,6 @@ export function isExpiringSoon(milk: Perishable, nowMs: number): boolean {
   return !isExpired(milk, nowMs) && isExpired(milk, nowMs + EXPIRY_WARNING_MS)
 }
 
-export function getEarliestExpiry(containers: readonly Perishable[]): number {
-  return containers.reduce((earliestMs, { expiresAt }) => Math.min(earliestMs, expiresAt), Infinity)
+export function findFirstToExpire<Milk extends Perishable>(containers: readonly Milk[]): Milk | null {
+  return containers.reduce<Milk | null>((first, milk) => first && first.expiresAt <= milk.expiresAt ? first : milk, null)
 }

@@ -1,0 +1,50 @@
+import Info from 'lucide-react-native/icons/info'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Metric } from '@/components/ui/metric'
+import { Row } from '@/components/ui/row'
+import { Touchable } from '@/components/ui/touchable'
+import { useFormatter } from '@/hooks/use-formatter'
+import { useStashSummary } from '@/hooks/use-stash-summary'
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/layout'
+
+import { DailyNeedSheet } from './daily-need-sheet'
+import { StashBar } from './stash-bar'
+
+import type { ReactNode } from 'react'
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingTop: spacing.md },
+  daysLeft: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
+})
+
+export function StashSummaryCard(): ReactNode {
+  const { unit, formatNumber, formatVolumeValue } = useFormatter()
+  const { totalMl, volumeMlByLocation, daysLeft } = useStashSummary()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  return (
+    <Card style={styles.card}>
+      <Row justify="space-between" isWrapping>
+        <Metric variant="title" value={formatVolumeValue(totalMl)} unit={unit} />
+        {daysLeft === null && <Button variant="text" size="small" label="Set daily need" onPress={() => setIsSheetOpen(true)} />}
+        {daysLeft !== null && (
+          <Touchable
+            aria-label={`${formatNumber(daysLeft, 1)} days of milk left`}
+            onPress={() => setIsSheetOpen(true)}
+            style={styles.daysLeft}
+          >
+            <Metric variant="heading" value={formatNumber(daysLeft, 1)} unit="days" />
+            <Icon icon={Info} size={16} color="textSecondary" />
+          </Touchable>
+        )}
+      </Row>
+      <StashBar volumeMlByLocation={volumeMlByLocation} />
+      {isSheetOpen && <DailyNeedSheet onClose={() => setIsSheetOpen(false)} />}
+    </Card>
+  )
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react'
+
+import { countContainers, findInitialTab, getTabContent } from '@/domain/stash/stash-list'
+
+import { useBagSelection } from './use-bag-selection'
+import { useNowMs } from './use-clock'
+import { useLog } from './use-log'
+
+import type { BagSelection } from './use-bag-selection'
+import type { Bag } from '@/domain/records/bag'
+import type { StashTab, TabContent } from '@/domain/stash/stash-list'
+
+export interface StashView extends TabContent {
+  tab: StashTab
+  /** True if no tab holds anything. */
+  isStashEmpty: boolean
+  expiredContent: TabContent
+  /** Null outside selection mode. */
+  selection: BagSelection | null
+  showTab: (tab: StashTab) => void
+  startSelection: (selectedBags: readonly Bag[]) => void
+  endSelection: () => void
+}
+
+/** The Stash screen's current tab, its content and its selection. */
+export function useStashView(): StashView {
+  const bags = useLog(log => log.bags)
+  const pitcher = useLog(log => log.pitcher)
+  const nowMs = useNowMs()
+  const stash = { bags, pitcher }
+  const [tab, setTab] = useState(() => findInitialTab(stash, nowMs))
+  const [isSelecting, setIsSelecting] = useState(false)
+  const content = getTabContent(stash, tab, nowMs)
+  const selection = useBagSelection(content.bags, () => false)
+
+  function startSelection(selectedBags: readonly Bag[]): void {
+    selection.toggleBags(selectedBags)
+    setIsSelecting(true)
+  }
+
+  function endSelection(): void {
+    selection.resetSelection()
+    setIsSelecting(false)
+  }
+
+  function showTab(nextTab: StashTab): void {
+    endSelection()
+    setTab(nextTab)
+  }
+
+  return {
+    ...content,
+    tab,
+    isStashEmpty: countContainers(stash) === 0,
+    expiredContent: getTabContent(stash, 'expired', nowMs),
+    selection: isSelecting ? selection : null,
+    showTab,
+    startSelection,
+    endSelection,
+  }
+}
