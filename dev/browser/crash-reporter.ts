@@ -1,6 +1,5 @@
 import type { CrashReporter } from '@/services/crash-reporter'
 
-// Scaffold.
 export function createBrowserCrashReporter(): CrashReporter {
-  return {}
+  return { setEnabled: () => {}, reportError: () => {} }
 }

@@ -1,8 +1,16 @@
+import { CrashReportsSection } from '@/components/privacy/crash-reports-section'
+import { DataTransfersSection } from '@/components/privacy/data-transfers-section'
+import { LocalLogCard } from '@/components/privacy/local-log-card'
 import { Screen } from '@/components/ui/screen'
 
 import type { ReactNode } from 'react'
 
-// Scaffold.
 export default function PrivacyRoute(): ReactNode {
-  return <Screen title="Privacy" navigation="back">{null}</Screen>
+  return (
+    <Screen title="What leaves your phone" navigation="back">
+      <LocalLogCard />
+      <CrashReportsSection />
+      <DataTransfersSection />
+    </Screen>
+  )
 }

@@ -1,23 +1,17 @@
 import Lock from 'lucide-react-native/icons/lock'
-import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Badge } from '@/components/ui/badge'
+import { ListNote } from '@/components/ui/list-note'
 import { ListRow } from '@/components/ui/list-row'
 import { SwitchRow } from '@/components/ui/switch-row'
-import { Text } from '@/components/ui/text'
 import { openUpgradePrompt } from '@/hooks/navigation'
 import { useDevice, useEntitlement } from '@/hooks/use-device'
 import { useStores } from '@/hooks/use-stores'
-import { spacing } from '@/theme/layout'
 
 import type { ReactNode } from 'react'
 
 const ROW_PROPS = { icon: Lock, tone: 'deepFreezer', title: 'App lock' } as const
-
-const styles = StyleSheet.create({
-  message: { paddingBottom: spacing.md },
-})
 
 export function AppLockRow(): ReactNode {
   const { lockStore } = useStores()
@@ -40,12 +34,7 @@ export function AppLockRow(): ReactNode {
         isDisabled={isUnavailable}
         onChange={isLockEnabled ? lockStore.disableLock : lockStore.enableLock}
       />
-      {/* Outside the row, because a disabled row is too dim to read. */}
-      {isUnavailable && (
-        <Text variant="bodySmall" color="textSecondary" style={styles.message}>
-          To use app lock, set up fingerprint or face unlock in your phone’s settings.
-        </Text>
-      )}
+      {isUnavailable && <ListNote>To use app lock, set up fingerprint or face unlock in your phone’s settings.</ListNote>}
     </>
   )
 }

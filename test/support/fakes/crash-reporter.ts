@@ -1,4 +1,15 @@
-// Scaffold.
 export function createTestCrashReporter() {
-  return {}
+  const reporter = {
+    isEnabled: false,
+    sentErrors: [],
+    setEnabled: (isEnabled: boolean) => {
+      reporter.isEnabled = isEnabled
+    },
+    reportError: (error: unknown) => {
+      if (reporter.isEnabled) {
+        reporter.sentErrors.push(error)
+      }
+    },
+  }
+  return reporter
 }
