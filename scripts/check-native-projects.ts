@@ -2,6 +2,7 @@ import { mkdtempSync, realpathSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
+import { checkAndroidResources } from './native-checks/android-resources'
 import { checkAutolinking } from './native-checks/autolinking'
 import { checkExpectedContent, loadExpectations } from './native-checks/expected-content'
 import { checkRepeatedPrebuild, copyProject } from './native-checks/prebuild'
@@ -23,9 +24,10 @@ async function runChecks(): Promise<void> {
   copyProject(PROJECT_ROOT, buildRoot)
   const expectations = await loadExpectations(path.join(__dirname, 'native-expectations'))
 
-  reportCheck('A second prebuild changes nothing', checkRepeatedPrebuild(buildRoot))
+  reportCheck('Two prebuilds give the same result', checkRepeatedPrebuild(buildRoot))
   reportCheck('Every local module is autolinked', checkAutolinking(PROJECT_ROOT))
   reportCheck('All Kotlin and Swift files parse', checkSyntax(buildRoot))
+  reportCheck('Every referenced Android resource exists', checkAndroidResources(buildRoot))
   reportCheck('The native files hold the expected content', checkExpectedContent(buildRoot, expectations))
 
   if (process.exitCode) {

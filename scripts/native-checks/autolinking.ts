@@ -22,7 +22,7 @@ export function checkAutolinking(projectRoot: string): string[] {
   const modulesDirectory = path.join(projectRoot, 'modules')
   return PLATFORMS.flatMap(({ platform, sourceDirectory }) => {
     const linkedModules = listLinkedModules(projectRoot, platform)
-    return (existsSync(modulesDirectory) ? readdirSync(modulesDirectory) : [])
+    return readdirSync(modulesDirectory)
       .filter(name => existsSync(path.join(modulesDirectory, name, sourceDirectory)) && !linkedModules.includes(name))
       .map(name => `modules/${name} is not autolinked for platform "${platform}"`)
   })

@@ -60,10 +60,14 @@ export function selectWidgetInput(log: Log, device: Device, locale: Locale): Wid
   }
 }
 
+export function createTileState(timerStatus: TimerStatus): WidgetSnapshot['tile'] {
+  return { label: TIMER_TEXTS[timerStatus].tileLabel, isActive: timerStatus === 'running' || timerStatus === 'paused' }
+}
+
 export function createWidgetSnapshot(input: WidgetInput, nowMs: number): WidgetSnapshot {
   const { timerStatus } = input
-  const { buttonLabel, tileLabel, caption } = TIMER_TEXTS[timerStatus]
-  const tile = { label: tileLabel, isActive: timerStatus === 'running' || timerStatus === 'paused' }
+  const { buttonLabel, caption } = TIMER_TEXTS[timerStatus]
+  const tile = createTileState(timerStatus)
 
   function createEntry(startsAt: number): WidgetEntry {
     const text = createWidgetText(input, startsAt)
