@@ -2,24 +2,35 @@ import { z } from 'zod'
 
 import { instantSchema } from './fields'
 
-/** A clock time as `HH:mm`. */
+export const MIN_INTERVAL_MIN = 30
+export const MAX_INTERVAL_MIN = 12 * 60
+export const MAX_TIME_COUNT = 48
+
 const clockTimeSchema = z.iso.time({ precision: -1 })
+/** A clock time as `HH:mm`. Clock times sort chronologically as strings. */
+export type ClockTime = z.infer<typeof clockTimeSchema>
+
+const clockRangeSchema = z.object({ startTime: clockTimeSchema, endTime: clockTimeSchema })
+/** An inclusive range. An `endTime` at or before `startTime` is on the next day. */
+export type ClockRange = z.infer<typeof clockRangeSchema>
 
 export const reminderSchema = z.object({
   enabled: z.boolean(),
   /** Interval mode counts from here until there is a pump. */
   enabledAt: instantSchema.nullable(),
   mode: z.enum(['interval', 'fixed']),
-  intervalMin: z.int().min(30).max(12 * 60),
-  times: z.array(clockTimeSchema).max(48),
+  intervalMin: z.int().min(MIN_INTERVAL_MIN).max(MAX_INTERVAL_MIN),
+  times: z.array(clockTimeSchema).max(MAX_TIME_COUNT),
   /** 0 is Sunday. */
   weekdays: z.array(z.int().min(0).max(6)).max(7),
-  activeHours: z.object({ startTime: clockTimeSchema, endTime: clockTimeSchema }).nullable(),
+  activeHours: clockRangeSchema.nullable(),
   style: z.enum(['notification', 'alarm']),
   fullScreen: z.boolean(),
   pausedUntil: instantSchema.nullable(),
 })
 export type Reminder = z.infer<typeof reminderSchema>
+
+export const DEFAULT_CLOCK_RANGE: ClockRange = { startTime: '08:00', endTime: '20:00' }
 
 export const DEFAULT_REMINDER: Reminder = {
   enabled: false,

@@ -1,6 +1,63 @@
-import type { Unsubscribe } from './subscription'
+import { shallow } from 'zustand/vanilla/shallow'
 
-// Scaffold.
-export function startNotificationSubscriber(): Unsubscribe {
-  return () => {}
+import { planNotifications } from '@/domain/notifications/plan-notifications'
+import { planOngoingNotification } from '@/domain/notifications/timer-notifications'
+import { createNotificationScheduler } from '@/stores/notification-scheduler'
+
+import { combineSubscriptions, subscribeToForeground } from './subscription'
+
+import type { Unsubscribe } from './subscription'
+import type { PermissionState } from '@/domain/notifications/permission-state'
+import type { Services } from '@/services/services'
+import type { Stores } from '@/stores/stores'
+
+/** Returns the state on which the plan depends. A draft's typed fields and the clock are not part of it. */
+function listPlanInputs({ deviceStore, logStore, reminderStore }: Stores): unknown[] {
+  const { reminder, sessions, bags, pitcher, settings, sessionDraft: draft } = logStore.getState().log
+  const { permissionState, testDueAt } = reminderStore.getState()
+  const { isPremium } = deviceStore.getState()
+  const timerInputs = draft ? [draft.state, draft.startedAt, draft.pauses, draft.goalMin, draft.keptRunningAt] : []
+  return [reminder, sessions, bags, pitcher, settings, permissionState, testDueAt, isPremium, ...timerInputs]
+}
+
+/** Applies the whole plan at launch and on foreground, and its changed entries when its inputs change. */
+export function startNotificationSubscriber(stores: Stores, { appLifecycle, notifier }: Services): Unsubscribe {
+  const { deviceStore, logStore, reminderStore } = stores
+  const scheduler = createNotificationScheduler(notifier)
+  let planInputs = listPlanInputs(stores)
+  let appliedPermissionState: PermissionState | null = null
+  let pendingSync = Promise.resolve()
+
+  async function syncNotifications(): Promise<void> {
+    const { permissionState, testDueAt } = reminderStore.getState()
+    if (!permissionState) {
+      return
+    }
+    // The system can drop or delay scheduled entries without notice while the app is in the background.
+    if (permissionState !== appliedPermissionState) {
+      scheduler.clearCache()
+      appliedPermissionState = permissionState
+    }
+    const { log } = logStore.getState()
+    const nowMs = Date.now()
+    const plan = planNotifications(log, { nowMs, isPremium: deviceStore.getState().isPremium, permissionState, testDueAt })
+    reminderStore.setState({ hasSchedulingFailed: !await scheduler.applyPlan(plan) })
+    await notifier.setOngoingNotification(planOngoingNotification(log.sessionDraft, nowMs))
+  }
+
+  function handleStateChange(): void {
+    const nextInputs = listPlanInputs(stores)
+    if (!shallow(nextInputs, planInputs)) {
+      planInputs = nextInputs
+      pendingSync = pendingSync.then(syncNotifications).catch(() => reminderStore.setState({ hasSchedulingFailed: true }))
+    }
+  }
+
+  void reminderStore.refreshPermissions()
+  return combineSubscriptions([
+    logStore.subscribe(handleStateChange),
+    deviceStore.subscribe(handleStateChange),
+    reminderStore.subscribe(handleStateChange),
+    subscribeToForeground(appLifecycle, () => void reminderStore.refreshPermissions()),
+  ])
 }

@@ -1,0 +1,51 @@
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Badge } from '@/components/ui/badge'
+import { Button } from '@/components/ui/button'
+import { ListGroup } from '@/components/ui/list-group'
+import { Row } from '@/components/ui/row'
+import { Sheet } from '@/components/ui/sheet'
+import { DEFAULT_CLOCK_RANGE, DEFAULT_REMINDER } from '@/domain/records/reminder'
+import { listTimesInRange } from '@/domain/reminders/clock-time'
+import { useFormatter } from '@/hooks/use-formatter'
+import { useStores } from '@/hooks/use-stores'
+import { useSubmit } from '@/hooks/use-submit'
+import { spacing } from '@/theme/layout'
+
+import { formatClockTime } from './reminder-text'
+import { ClockRangeRows, IntervalRow } from './schedule-rows'
+
+import type { ReactNode } from 'react'
+
+const styles = StyleSheet.create({
+  preview: { rowGap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.xs },
+})
+
+export function FillDaySheet({ replacesTimes, onClose }: { replacesTimes: boolean, onClose: () => void }): ReactNode {
+  const { reminderStore } = useStores()
+  const formatter = useFormatter()
+  const submitForm = useSubmit()
+  const [range, setRange] = useState(DEFAULT_CLOCK_RANGE)
+  const [intervalMin, setIntervalMin] = useState(DEFAULT_REMINDER.intervalMin)
+  const times = listTimesInRange(range, intervalMin)
+  const timeLabels = times.map(time => formatClockTime(time, formatter))
+  const countText = formatter.formatCount(times.length, 'reminder')
+
+  return (
+    <Sheet title="Fill my day" message={replacesTimes ? 'These replace your current times.' : undefined} onClose={onClose}>
+      {/* The sheet grows upwards, so a preview above the stepper does not move it between taps. */}
+      <Row accessible role="img" aria-label={`Preview: ${timeLabels.join(', ')}`} gap="sm" justify="center" isWrapping style={styles.preview}>
+        {timeLabels.map(label => <Badge key={label} tone="accent" label={label} />)}
+      </Row>
+      <ListGroup>
+        <ClockRangeRows value={range} onChange={setRange} />
+        <IntervalRow value={intervalMin} onChange={setIntervalMin} />
+      </ListGroup>
+      <Button
+        label={`Set ${countText}`}
+        onPress={() => submitForm(() => reminderStore.replaceTimes(times), `${countText} set`, onClose)}
+      />
+    </Sheet>
+  )
+}

@@ -1,0 +1,24 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause'
+
+import { Banner } from '@/components/ui/banner'
+import { getActivePauseEndMs } from '@/domain/reminders/pause'
+import { useNowMs } from '@/hooks/use-clock'
+import { useFormatter } from '@/hooks/use-formatter'
+import { useStores } from '@/hooks/use-stores'
+
+import type { Reminder } from '@/domain/records/reminder'
+import type { ReactNode } from 'react'
+
+export function PauseBanner({ reminder }: { reminder: Reminder }): ReactNode {
+  const { reminderStore } = useStores()
+  const { formatInlineDateTime } = useFormatter()
+  const pauseEndMs = getActivePauseEndMs(reminder, useNowMs())
+  return pauseEndMs !== null && (
+    <Banner
+      icon={CirclePause}
+      tone="accent"
+      message={`Paused until ${formatInlineDateTime(pauseEndMs)}`}
+      action={{ label: 'Resume', onPress: reminderStore.resumeReminders }}
+    />
+  )
+}

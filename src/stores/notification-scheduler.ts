@@ -1,0 +1,42 @@
+import { shallow } from 'zustand/vanilla/shallow'
+
+import type { PlannedNotification } from '@/domain/notifications/planned-notification'
+import type { Notifier } from '@/services/notifier'
+
+interface NotificationScheduler {
+  /**
+   * Makes the pending notifications equal to `plan`. Returns false if the system refused an entry;
+   * the others are still applied, and the next call retries it. Calls must not overlap.
+   */
+  applyPlan: (plan: readonly PlannedNotification[]) => Promise<boolean>
+  /** Makes the next `applyPlan` schedule every entry, changed or not. */
+  clearCache: () => void
+}
+
+export function createNotificationScheduler(notifier: Notifier): NotificationScheduler {
+  let scheduledById = new Map<string, PlannedNotification>()
+
+  async function cancelUnplanned(plan: readonly PlannedNotification[]): Promise<void> {
+    if (plan.length === 0) {
+      return notifier.cancelAllNotifications()
+    }
+    const plannedIds = new Set(plan.map(notification => notification.id))
+    const scheduledIds = await notifier.listScheduledIds()
+    await Promise.all(scheduledIds.filter(id => !plannedIds.has(id)).map(id => notifier.cancelNotification(id)))
+  }
+
+  async function applyPlan(plan: readonly PlannedNotification[]): Promise<boolean> {
+    const changedNotifications = plan.filter(notification => !shallow(notification, scheduledById.get(notification.id)))
+    scheduledById = new Map(plan.map(notification => [notification.id, notification]))
+
+    // Cancelling comes first, so that the pending count never exceeds the system's limit.
+    const [cancellation] = await Promise.allSettled([cancelUnplanned(plan)])
+    // Scheduling is sequential, so that the soonest entries exist if the app is suspended midway.
+    for (const notification of changedNotifications) {
+      await notifier.scheduleNotification(notification).catch(() => scheduledById.delete(notification.id))
+    }
+    return cancellation.status === 'fulfilled' && scheduledById.size === plan.length
+  }
+
+  return { applyPlan, clearCache: () => scheduledById.clear() }
+}
