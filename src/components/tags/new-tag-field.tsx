@@ -30,7 +30,7 @@ export function NewTagField({ control, onSubmit }: { control: Control<NewTagForm
         <View style={styles.input}>
           <TextField
             label={LABEL}
-            placeholder="New flange, teething…"
+            placeholder="Such as “new flange”"
             returnKeyType="done"
             value={field.value}
             errorMessage={fieldState.error?.message}

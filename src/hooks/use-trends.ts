@@ -1,0 +1,41 @@
+import { useIsFocused } from 'expo-router'
+import { useEffect, useState } from 'react'
+
+import { computeTrends } from '@/domain/stats/trends'
+import { runInSlices } from '@/stores/run-in-slices'
+
+import { useHistorySource } from './use-history-source'
+
+import type { Trends } from '@/domain/stats/trends'
+
+interface TrendsState {
+  /** The latest result, which stays while the next one is computed. Undefined before the first. */
+  trends?: Trends | null
+  /** Set while a computation is slow enough for a progress bar. */
+  progress?: number
+}
+
+/** Computes the trends in slices, and only while the screen is visible. */
+export function useTrends(maxDayCount: number): TrendsState {
+  const source = useHistorySource()
+  const isFocused = useIsFocused()
+  const [state, setState] = useState<TrendsState>({})
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined
+    }
+    const controller = new AbortController()
+    void runInSlices(computeTrends(source, maxDayCount), {
+      signal: controller.signal,
+      onProgress: progress => setState(({ trends }) => ({ trends, progress })),
+    }).then((trends) => {
+      if (trends !== undefined) {
+        setState({ trends })
+      }
+    })
+    return () => controller.abort()
+  }, [isFocused, maxDayCount, source])
+
+  return state
+}
