@@ -41,7 +41,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="storage-guide" />
         </Stack.Protected>
         {/* The start link works in every role and before first run, so a pump's screens do too. */}
-        <Stack.Screen name="pump/index" options={taskOptions} />
+        <Stack.Screen name="pump" dangerouslySingular options={taskOptions} />
         <Stack.Screen name="session" options={taskOptions} />
         <Stack.Screen name="premium" options={taskOptions} />
       </Stack>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import { useId, useLayoutEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -42,11 +43,7 @@ function SheetContent({ title, message, icon, tone, children }: Omit<SheetProps,
   )
 }
 
-/**
- * A bottom sheet that is open while it is mounted. Its children render inside `SheetHost`, so they
- * have the app's contexts but not the screen's route.
- */
-export function Sheet(props: SheetProps): ReactNode {
+function SheetRegistration(props: SheetProps): ReactNode {
   const id = useId()
   const updateEntries = useRequiredContext(SheetContext, 'SheetContext')
 
@@ -59,4 +56,12 @@ export function Sheet(props: SheetProps): ReactNode {
   }, [id, updateEntries])
 
   return null
+}
+
+/**
+ * A bottom sheet that is open while it is mounted on the focused screen. Its children render inside
+ * `SheetHost`, so they have the app's contexts but not the screen's route.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  return useIsFocused() && <SheetRegistration {...props} />
 }
