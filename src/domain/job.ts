@@ -3,3 +3,13 @@
  * each short step, such as one month of records, and returns its result.
  */
 export type Job<Value> = Generator<number, Value, void>
+
+/** Makes `job` the part of a larger job that runs from `startProgress` to `endProgress`. */
+export function* scaleProgress<Value>(job: Job<Value>, startProgress: number, endProgress: number): Job<Value> {
+  let step = job.next()
+  while (!step.done) {
+    yield startProgress + step.value * (endProgress - startProgress)
+    step = job.next()
+  }
+  return step.value
+}
