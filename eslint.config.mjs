@@ -30,7 +30,7 @@ function restrictImports(forbiddenPatterns) {
 
 const layerConfigs = LAYERS.map((directories, index) => {
   const outerLayers = LAYERS.slice(0, index).flat().map(directory => `@/${directory}/*`)
-  const frameworks = directories.includes('domain') ? ['react', 'react-native*', 'expo*', 'zustand'] : []
+  const frameworks = directories.includes('domain') ? ['react', 'react-native*', 'expo', 'expo-*', 'zustand'] : []
   return {
     files: directories.map(directory => `src/${directory}/**`),
     rules: restrictImports([...outerLayers, ...frameworks]),
