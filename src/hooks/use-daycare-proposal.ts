@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { getDefaultTargetMl, proposeBagIds, summarizePacking } from '@/domain/daycare/proposal'
+import { getDefaultTargetMl, prioritizeBags, proposeBagIds, summarizePacking } from '@/domain/daycare/proposal'
 import { findSkippedExpiringBag, listBagsInDrawOrder } from '@/domain/feeds/draw-order'
 import { resolveDailyVolume } from '@/domain/stash/daily-need'
 
@@ -26,6 +26,8 @@ export interface DaycareProposal {
   request: PackRequest
   setTarget: (target: VolumeDraft) => void
   setStaysFrozen: (staysFrozen: boolean) => void
+  /** Selects a skipped bag ahead of the others, so that the proposal drops the bags that it no longer needs. */
+  packBagFirst: (bag: Bag) => void
 }
 
 export function useDaycareProposal(): DaycareProposal {
@@ -35,14 +37,20 @@ export function useDaycareProposal(): DaycareProposal {
   const { dailyNeed } = useStashSummary()
   const [editedTarget, setEditedTarget] = useState<VolumeDraft | null>(null)
   const [staysFrozen, setStaysFrozen] = useState(false)
+  const [priorityBagIds, setPriorityBagIds] = useState<string[]>([])
 
   const target = editedTarget ?? getDefaultTargetMl(settings, dailyNeed)
   const targetResult = resolveDailyVolume(target)
   const targetMl = targetResult.ok ? targetResult.value ?? 0 : 0
-  const bags = listBagsInDrawOrder(allBags, nowMs, settings.isFridgeFirst)
+  const bags = prioritizeBags(listBagsInDrawOrder(allBags, nowMs, settings.isFridgeFirst), priorityBagIds)
   const proposedBagIds = proposeBagIds(bags, targetMl, settings.unit)
   const selection = useBagSelection(bags, bag => proposedBagIds.has(bag.id))
   const bagIds = selection.selectedBags.map(bag => bag.id)
+
+  function packBagFirst(bag: Bag): void {
+    setPriorityBagIds([...priorityBagIds, bag.id])
+    selection.toggleBags([bag])
+  }
 
   return {
     bags,
@@ -54,5 +62,6 @@ export function useDaycareProposal(): DaycareProposal {
     request: { bagIds, staysFrozen, targetMl: editedTarget !== null && targetMl > 0 ? targetMl : undefined },
     setTarget: setEditedTarget,
     setStaysFrozen,
+    packBagFirst,
   }
 }

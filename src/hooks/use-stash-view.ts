@@ -2,6 +2,7 @@ import { useState } from 'react'
 
 import { countContainers, findInitialTab, getTabContent } from '@/domain/stash/stash-list'
 
+import { useBackPress } from './use-back-press'
 import { useBagSelection } from './use-bag-selection'
 import { useNowMs } from './use-clock'
 import { useLog } from './use-log'
@@ -47,6 +48,8 @@ export function useStashView(): StashView {
     endSelection()
     setTab(nextTab)
   }
+
+  useBackPress(isSelecting, endSelection)
 
   return {
     ...content,

@@ -42,7 +42,7 @@ export function PackedBanner(): ReactNode {
         icon={Backpack}
         tone="accent"
         message={`${formatCount(packedBags.length, 'bag')} packed`}
-        action={{ label: 'Fed or unpack', onPress: () => setIsSheetOpen(true) }}
+        action={{ label: 'Review', onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && <PackedSheet bags={packedBags} onClose={() => setIsSheetOpen(false)} />}
     </>

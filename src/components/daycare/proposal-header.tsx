@@ -35,13 +35,13 @@ function ExpiringBagsBanner({ bags }: { bags: readonly Bag[] }): ReactNode {
   const expiryText = formatInlineDateTime(firstBag.expiresAt)
   const haveSameExpiry = bags.every(bag => bag.expiresAt === firstBag.expiresAt)
   const deadlineText = haveSameExpiry ? `by ${expiryText}` : `within 24 hours, the first by ${expiryText}`
-  return <Banner icon={Clock} tone="warning" message={`Once packed, ${formatCount(bags.length, 'bag')} must be used ${deadlineText}.`} />
+  return <Banner icon={Clock} tone="warning" message={`Use ${formatCount(bags.length, 'bag')} ${deadlineText}`} />
 }
 
 /** The target, the options and the warnings above the proposed bags. */
 export function ProposalHeader({ proposal }: { proposal: DaycareProposal }): ReactNode {
   const formatter = useFormatter()
-  const { bags, selection, summary, skippedExpiringBag, isTargetValid, request } = proposal
+  const { bags, summary, skippedExpiringBag, isTargetValid, request } = proposal
   const offersFridgeFirst = hasFridgeAndFrozenBags(bags)
   const frozenCountText = formatter.formatCount(summary.frozenBagCount, 'bag')
 
@@ -59,7 +59,7 @@ export function ProposalHeader({ proposal }: { proposal: DaycareProposal }): Rea
       <FieldError message={isTargetValid ? null : getVolumeRangeMessage(DAILY_VOLUME_RANGE, formatter)} />
       <ExpiringBagsBanner bags={summary.expiringBags} />
       {skippedExpiringBag && (
-        <SkippedBagBanner bag={skippedExpiringBag} actionLabel="Pack it" onSelect={() => selection.toggleBags([skippedExpiringBag])} />
+        <SkippedBagBanner bag={skippedExpiringBag} actionLabel="Pack it" onSelect={() => proposal.packBagFirst(skippedExpiringBag)} />
       )}
       {(offersFridgeFirst || summary.frozenBagCount > 0) && (
         <ListGroup>

@@ -35,7 +35,7 @@ function ThawQuestionSheet({ onUnpack, onClose }: ThawQuestionSheetProps): React
       icon={Snowflake}
       tone="freezer"
       title="Did it stay frozen?"
-      message="Milk that thawed goes to the fridge and keeps for 24 hours."
+      message="If it thawed, it keeps 24 hours in the fridge."
       onClose={onClose}
     >
       <SegmentedControl label="State of the milk" options={THAW_OPTIONS} value={hasThawed} onChange={setHasThawed} />

@@ -1,5 +1,6 @@
 import { MAX_LABEL_LENGTH } from '@/domain/records/bag'
 import { sumRemainingMl } from '@/domain/stash/stash-totals'
+import { DAY_MS } from '@/domain/time'
 
 import type { Formatter } from '@/domain/format/formatter'
 import type { Bag } from '@/domain/records/bag'
@@ -21,9 +22,10 @@ export const BAG_ERROR_MESSAGES = {
   bag_not_found: 'That bag is no longer in your stash.',
 }
 
-/** "Mon, Jan 11 · 7:05 AM" */
-export function describePumpTime(pumpedAt: number, { formatRelativeDate, formatTime }: Formatter): string {
-  return `${formatRelativeDate(pumpedAt)} · ${formatTime(pumpedAt)}`
+/** "Mon, Jan 11 · 7:05 AM" for milk from the past week, else "Dec 5 · 6:55 AM" */
+export function describePumpTime(pumpedAt: number, nowMs: number, formatter: Formatter): string {
+  const formatDay = nowMs - pumpedAt < 7 * DAY_MS ? formatter.formatRelativeDate : formatter.formatDate
+  return `${formatDay(pumpedAt)} · ${formatter.formatTime(pumpedAt)}`
 }
 
 /** "3 bags · 370 ml" */

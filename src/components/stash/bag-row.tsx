@@ -2,11 +2,13 @@ import { Badge } from '@/components/ui/badge'
 import { Checkmark } from '@/components/ui/checkmark'
 import { ListRow } from '@/components/ui/list-row'
 import { MilkDrawing } from '@/components/ui/milk-drawing'
+import { useNowMs } from '@/hooks/use-clock'
 import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { describePumpTime } from './bag-messages'
 import { CountdownBadge } from './countdown-badge'
+import { getExpiryTone } from './expiry-tone'
 import { LOCATIONS } from './locations'
 
 import type { ListRowProps } from '@/components/ui/list-row'
@@ -17,16 +19,17 @@ interface BagRowProps extends Pick<ListRowProps, 'onPress' | 'onLongPress'> {
   bag: Bag
   /** Set it in a list that mixes locations. */
   showsLocation?: boolean
-  /** Makes the row a choice with a checkmark. */
+  /** Makes the row a choice with a checkmark. It then shows the countdown only as a warning. */
   selection?: { role: 'checkbox' | 'radio', isChecked: boolean }
 }
 
 /** A `ListGroup` row with a bag's volume, pump time, label and countdown. */
 export function BagRow({ bag, showsLocation, selection, ...pressProps }: BagRowProps): ReactNode {
   const formatter = useFormatter()
-  const isCountdownInline = useCompactLayout() || selection !== undefined
+  const nowMs = useNowMs()
+  const isCompact = useCompactLayout()
+  const isCountdownInline = selection ? getExpiryTone(bag.expiresAt, nowMs) !== 'neutral' : isCompact
   const location = LOCATIONS[bag.location]
-  const pumpedText = describePumpTime(bag.pumpedAt, formatter)
   const countdown = <CountdownBadge expiresAt={bag.expiresAt} />
 
   return (
@@ -43,7 +46,8 @@ export function BagRow({ bag, showsLocation, selection, ...pressProps }: BagRowP
           {isCountdownInline && countdown}
         </>
       )}
-      subtitle={bag.label ? `${pumpedText}\n${bag.label}` : pumpedText}
+      subtitle={describePumpTime(bag.pumpedAt, nowMs, formatter)}
+      excerpt={bag.label}
       trailing={selection ? <Checkmark isChecked={selection.isChecked} /> : !isCountdownInline && countdown}
     />
   )

@@ -35,12 +35,13 @@ const styles = StyleSheet.create({
 
 function BagHeading({ bag }: { bag: Bag }): ReactNode {
   const formatter = useFormatter()
+  const nowMs = useNowMs()
   return (
     <Row gap="lg">
       <MilkDrawing container="bag" tone={LOCATIONS[bag.location].tone} volumeMl={bag.remainingMl} height={60} />
       <View style={styles.labels}>
         <Text role="heading" variant="metricValue">{formatter.formatVolume(bag.remainingMl)}</Text>
-        <Text variant="bodySmall" color="textSecondary">{`Pumped ${describePumpTime(bag.pumpedAt, formatter)}`}</Text>
+        <Text variant="bodySmall" color="textSecondary">{`Pumped ${describePumpTime(bag.pumpedAt, nowMs, formatter)}`}</Text>
         {bag.label !== '' && <Text variant="bodySmall" color="textSecondary">{bag.label}</Text>}
       </View>
     </Row>

@@ -26,7 +26,7 @@ interface MonthRowProps {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 14 },
   labels: { flex: 1 },
   checkbox: { width: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
 })

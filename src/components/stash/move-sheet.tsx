@@ -39,7 +39,7 @@ export function MoveSheet({ bags, onDone, onClose }: MoveSheetProps): ReactNode 
   const [move, setMove] = useState<Move>({ location: options[0]?.value ?? 'fridge', movedAt: null })
   const [isConfirming, setIsConfirming] = useState(false)
 
-  const { movedBags, errors } = previewMove(bags, move, nowMs)
+  const { movedBags, errors, expiredCount } = previewMove(bags, move, nowMs)
   const firstBagToExpire = findFirstToExpire(movedBags)
   const locationLabel = LOCATIONS[move.location].label
   const movedCountText = formatter.formatCount(movedBags.length, 'bag')
@@ -61,7 +61,10 @@ export function MoveSheet({ bags, onDone, onClose }: MoveSheetProps): ReactNode 
       {errors.length > 0 && (
         <Banner icon={CircleAlert} tone="danger" message={refusalPrefix + errors.map(error => BAG_ERROR_MESSAGES[error]).join(' ')} />
       )}
-      {firstBagToExpire && <ExpiryBanner bag={firstBagToExpire} />}
+      {expiredCount > 0 && (
+        <Banner icon={CircleAlert} tone="danger" message={`${formatter.formatCount(expiredCount, 'bag')} would be expired after this move.`} />
+      )}
+      {expiredCount === 0 && firstBagToExpire && <ExpiryBanner bag={firstBagToExpire} />}
       <Button
         label={isPartial ? `Move ${movedCountText} to ${locationLabel}` : `Move to ${locationLabel}`}
         isDisabled={movedBags.length === 0}

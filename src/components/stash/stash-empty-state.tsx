@@ -15,7 +15,7 @@ export function StashEmptyState({ view: { tab, isStashEmpty } }: { view: StashVi
 
   if (tab === 'expired') {
     return (
-      <EmptyState container="bag" tone="neutral" title="Nothing has expired" message="Milk past its limit moves here and stops counting.">
+      <EmptyState container="bag" tone="neutral" title="Nothing has expired" message="Milk that passes its storage limit moves here, and no longer counts in your stash.">
         <Button variant="secondary" label="Storage guide" onPress={() => router.navigate('/storage-guide')} />
       </EmptyState>
     )

@@ -32,6 +32,12 @@ export function getDefaultTargetMl(settings: Pick<Settings, 'daycareTargetMl'>, 
   return settings.daycareTargetMl ?? dailyNeed?.volumeMl ?? 0
 }
 
+/** Moves the bags in `priorityBagIds` to the start of `orderedBags`. */
+export function prioritizeBags(orderedBags: readonly Bag[], priorityBagIds: readonly string[]): Bag[] {
+  const hasPriority = (bag: Bag): boolean => priorityBagIds.includes(bag.id)
+  return [...orderedBags.filter(hasPriority), ...orderedBags.filter(bag => !hasPriority(bag))]
+}
+
 /** Takes whole bags from the start of `orderedBags` until they hold `targetMl`. */
 export function proposeBagIds(orderedBags: readonly Bag[], targetMl: number, unit: Unit): ReadonlySet<string> {
   return new Set(allocateDraws(orderedBags, targetMl, unit).map(draw => draw.bagId))

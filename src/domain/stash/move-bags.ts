@@ -29,6 +29,8 @@ interface MovePreview {
   movedBags: Bag[]
   /** The distinct reasons why the other bags cannot. */
   errors: ApplyMoveError[]
+  /** How many of `movedBags` would be expired. */
+  expiredCount: number
 }
 
 /** Applies a move whose time the user chose. */
@@ -44,8 +46,10 @@ export function isExpiredByChange(bag: Bag, changedBag: Bag, nowMs: number): boo
 
 export function previewMove(bags: readonly Bag[], move: Move, nowMs: number): MovePreview {
   const results = bags.map(bag => applyMove(bag, move, nowMs))
+  const movedBags = results.flatMap(result => result.ok ? [result.value] : [])
   return {
-    movedBags: results.flatMap(result => result.ok ? [result.value] : []),
+    movedBags,
+    expiredCount: movedBags.filter(bag => isExpired(bag, nowMs)).length,
     errors: [...new Set(results.flatMap(result => result.ok ? [] : [result.error]))],
   }
 }
