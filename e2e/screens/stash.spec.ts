@@ -67,6 +67,7 @@ test('expired bags', async ({ app, checkScreen }) => {
 test('add bag', async ({ app, checkScreen }) => {
   await app.openApp('empty', '/bag')
   await app.enterText('Volume', '120')
+  await app.pressButton('Increase bag count')
   await checkScreen('bag-add')
   await app.pressControl('switch', 'Was frozen')
   await app.pressButton(/^Thawed/)
@@ -109,7 +110,7 @@ test('pack frozen bags', async ({ app, checkScreen }) => {
 test('packed bags', async ({ app, checkScreen }) => {
   await app.openApp('empty,packed-bags', '/daycare')
   await checkScreen('daycare-empty')
-  await app.pressButton('Fed or unpack')
+  await app.pressButton('Review')
   await checkScreen('daycare-packed')
   await app.pressButton('Unpack')
   await app.pressControl('radio', 'It thawed')
