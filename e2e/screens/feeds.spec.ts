@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures'
 
-test('log feed', async ({ app, checkScreen }) => {
+test('log feed', async ({ app, checkScreen, page }) => {
   await app.openApp('empty,two-fridge-bags', '/feed')
   await checkScreen('feed-blank')
   await app.enterText('Amount', '150')
@@ -8,6 +8,7 @@ test('log feed', async ({ app, checkScreen }) => {
   await app.enterText('Amount', '260')
   await checkScreen('feed-shortfall')
   await app.pressButton('Formula')
+  await page.getByRole('button', { name: 'Remove top-up' }).scrollIntoViewIfNeeded()
   await checkScreen('feed-top-up')
 })
 

@@ -3,14 +3,16 @@ import { useLocalSearchParams } from 'expo-router'
 import { FeedForm } from '@/components/feeds/feed-form'
 import { MissingFeed } from '@/components/feeds/missing-feed'
 import { findFeed } from '@/domain/feeds/feed-queries'
+import { idSchema } from '@/domain/records/fields'
 import { useFormLog } from '@/hooks/use-form-log'
 
 import type { FeedPreset } from '@/domain/feeds/feed-drafts'
 import type { ReactNode } from 'react'
 
 function getPreset(bagId: string | undefined, source: string | undefined): FeedPreset | null {
-  if (bagId) {
-    return { source: 'stash', bagId }
+  const bagIdResult = idSchema.safeParse(bagId)
+  if (bagIdResult.success) {
+    return { source: 'stash', bagId: bagIdResult.data }
   }
   return source === 'pitcher' ? { source, bagId: null } : null
 }
@@ -20,7 +22,7 @@ export default function FeedRoute(): ReactNode {
   const { log, closeForm } = useFormLog()
 
   if (!feedId) {
-    return <FeedForm log={log} storedFeed={null} preset={getPreset(bagId, source)} onFinish={closeForm} />
+    return <FeedForm key={bagId ?? source} log={log} storedFeed={null} preset={getPreset(bagId, source)} onFinish={closeForm} />
   }
   const storedFeed = findFeed(log.feeds, feedId)
   return storedFeed

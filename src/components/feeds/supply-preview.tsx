@@ -22,7 +22,7 @@ interface SupplyPreviewProps {
 
 const UNTRACKED_SOURCE_MESSAGES = {
   fresh: 'Just pumped, so your stash stays as it is.',
-  formula: 'Formula doesn’t change your stash or days left.',
+  formula: 'Formula doesn’t change your stash.',
 }
 
 /** Says what saving will take from the part's source, or why it cannot. */

@@ -43,7 +43,9 @@ export function TopUpFields({ topUp, plan, isRequired, onChange }: TopUpFieldsPr
         isRequired={isRequired}
         onChange={amount => onChange({ ...topUp, amount })}
       />
-      <SupplyPreview part={plan.topUp} onAmountChange={amount => onChange({ ...topUp, amount })} />
+      {(topUp.source === 'stash' || topUp.source === 'pitcher') && (
+        <SupplyPreview part={plan.topUp} onAmountChange={amount => onChange({ ...topUp, amount })} />
+      )}
       <ListGroup>
         <ListRow
           leading={<MilkDrawing container="bottle" tone="accent" volumeMl={plan.totalMl} height={44} isAnimated />}

@@ -16,7 +16,7 @@ export function EmptyPitcher(): ReactNode {
         container="jar"
         tone="fridge"
         title="Your pitcher is empty"
-        message="Collect the day’s pumps in one fridge jar, then portion it into bags. The first milk you add starts a new pitcher."
+        message="Collect the day’s pumps in one fridge jar, then portion it into bags."
       />
     </Screen>
   )

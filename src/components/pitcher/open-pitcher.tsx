@@ -25,7 +25,7 @@ import { PitcherEntryList } from './pitcher-entry-list'
 import type { Pitcher } from '@/domain/records/pitcher'
 import type { ReactNode } from 'react'
 
-const EXPIRED_MESSAGE = 'This milk is past the 4-day fridge limit and no longer counts. Discard it to start a new pitcher.'
+const EXPIRED_MESSAGE = 'This milk is past the 4-day fridge limit. Discard it to start a new pitcher.'
 
 export function OpenPitcher({ pitcher }: { pitcher: Pitcher }): ReactNode {
   const { pitcherActions, toastStore } = useStores()
@@ -50,8 +50,8 @@ export function OpenPitcher({ pitcher }: { pitcher: Pitcher }): ReactNode {
     ? <Button size="large" variant="danger" icon={Trash} label="Discard milk" onPress={handleDiscard} />
     : (
         <Row gap="sm">
-          <Button size="large" variant="secondary" label="Feed" onPress={() => router.navigate('/feed?source=pitcher')} />
-          <Button size="large" grow={1} label="Portion into bags" onPress={() => router.navigate('/portion')} />
+          <Button size="large" variant="secondary" grow={1} label="Feed" onPress={() => router.navigate('/feed?source=pitcher')} />
+          <Button size="large" grow={4} label="Portion into bags" onPress={() => router.navigate('/portion')} />
         </Row>
       )
 

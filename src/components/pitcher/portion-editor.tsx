@@ -3,8 +3,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState } from 'react'
 import { useController, useForm, useFormState } from 'react-hook-form'
 
+import { DestinationSummary } from '@/components/pump/destination-summary'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
 import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet'
 import { FieldError } from '@/components/ui/field-error'
 import { Screen } from '@/components/ui/screen'
@@ -39,7 +41,7 @@ interface PortionEditorProps {
 
 const EMPTYING_OPTIONS: Option<RemainderAction>[] = [{ value: 'bag', label: 'Extra bag' }, { value: 'discard', label: 'Discard' }]
 const REMAINDER_OPTIONS: Option<RemainderAction>[] = [{ value: 'keep', label: 'Keep in pitcher' }, ...EMPTYING_OPTIONS]
-const BAG_LIMIT_MESSAGE = `The free version holds ${FREE_BAG_LIMIT} bags, and these would go over.`
+const BAG_LIMIT_MESSAGE = `This goes over the free version’s ${FREE_BAG_LIMIT} bags.`
 
 export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: PortionEditorProps): ReactNode {
   const { pitcherActions } = useStores()
@@ -72,7 +74,15 @@ export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: Porti
       onNavigate={isDirty ? () => setIsDiscarding(true) : closeScreen}
       footer={<Button size="large" icon={Check} label={`Create ${bagsText}`} onPress={handleSave} />}
     >
-      <Section title={`${formatVolume(pitcher.volumeMl)} · dated ${formatInlineDateTime(pitcher.startedAt)}`} />
+      <Card>
+        <DestinationSummary
+          container="jar"
+          tone="fridge"
+          volumeMl={pitcher.volumeMl}
+          title={`${formatVolume(pitcher.volumeMl)} in your pitcher`}
+          detail={`Bags are dated ${formatInlineDateTime(pitcher.startedAt)}`}
+        />
+      </Card>
       <BatchList pitcherMl={pitcher.volumeMl} batches={form.batches} remainderMl={remainderMl} onChange={batches.onChange} />
       <FieldError message={plan.ok || plan.error === 'invalid_amount' ? null : PORTION_ERROR_MESSAGES[plan.error]} />
       {!canAddBags(bags, bagVolumesMl.length, { nowMs, isPremium }) && (
