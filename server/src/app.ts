@@ -1,0 +1,78 @@
+import cors from '@fastify/cors'
+import helmet from '@fastify/helmet'
+import rateLimit from '@fastify/rate-limit'
+import swagger from '@fastify/swagger'
+import Fastify from 'fastify'
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod'
+
+import { createDatabase } from './database/database.js'
+import { handleError, sendError } from './error-handler.js'
+import { AccessLogController, LOG_SERIALIZERS } from './logging.js'
+import { registerPurgeJob } from './purge-job.js'
+import { healthRoutes } from './routes/health-routes.js'
+import { shareRoutes } from './routes/share-routes.js'
+
+import type { Config } from './config.js'
+import type { FastifyHelmetOptions } from '@fastify/helmet'
+import type { FastifyInstance } from 'fastify'
+import type { DestinationStream } from 'pino'
+
+const MAX_BODY_BYTES = 4096
+const REQUEST_TIMEOUT_MS = 10_000
+const SOCKET_TIMEOUT_MS = 15_000
+const RATE_LIMIT_WINDOW_MS = 60_000
+const RATE_LIMIT_ADDRESS_COUNT = 100_000
+
+// The server sends only JSON, so the headers that govern HTML documents are off.
+const HELMET_OPTIONS: FastifyHelmetOptions = {
+  contentSecurityPolicy: false,
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+}
+
+/** Builds the app for the server, the tests and the OpenAPI generator. It connects to PostgreSQL on the first query. */
+export async function buildApp(config: Config, logStream?: DestinationStream): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SOCKET_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+    logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
+    logController: new AccessLogController(),
+    frameworkErrors: handleError,
+  })
+  app.setValidatorCompiler(validatorCompiler)
+  // The compiler checks each response against its schema, so none is validated again at run time.
+  app.setSerializerCompiler(() => JSON.stringify)
+  app.setErrorHandler(handleError)
+
+  const database = createDatabase(config, error => app.log.warn({ err: error }, 'idle database connection lost'))
+  app.addHook('onClose', database.closePool)
+  registerPurgeJob(app, database)
+
+  await app.register(helmet, HELMET_OPTIONS)
+  if (config.CORS_ORIGINS.length > 0) {
+    await app.register(cors, { origin: config.CORS_ORIGINS, methods: ['GET', 'PUT', 'DELETE'], exposedHeaders: 'Retry-After' })
+  }
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_MAX,
+    timeWindow: RATE_LIMIT_WINDOW_MS,
+    cache: RATE_LIMIT_ADDRESS_COUNT,
+    addHeadersOnExceeding: { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false },
+  })
+  await app.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Milkwell partner sharing', version: '1.0.0' } },
+    transform: jsonSchemaTransform,
+  })
+
+  // Fastify's default handler logs the URL.
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, (_request, reply) => sendError(reply, 404, 'Unknown route'))
+  await app.register(healthRoutes, { database })
+  await app.register(shareRoutes, { database })
+  return app
+}

@@ -1,0 +1,4 @@
+import { configSchema, loadEnvironment, parseEnvironment } from './config.js'
+import { startServer } from './server.js'
+
+await startServer(parseEnvironment(configSchema, loadEnvironment()))
