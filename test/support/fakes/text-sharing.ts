@@ -1,4 +1,3 @@
-// Scaffold.
 export function createTestTextSharing() {
-  return {}
+  return { copyText: jest.fn().mockResolvedValue(undefined), shareText: jest.fn().mockResolvedValue(undefined) }
 }
