@@ -13,6 +13,7 @@ export const SESSION_ERROR_MESSAGES = {
   pitcher_expired: 'The milk in your pitcher has expired. Discard it to start a new one, or use a bag.',
   too_old_for_pitcher: 'This milk is past the 4-day fridge limit, so it can’t go in the pitcher.',
   milk_expired: 'This milk expired in the pitcher, so it can’t go in a bag.',
+  milk_touched: 'This pump’s milk has been moved or fed, so its amount can’t be 0. Delete the pump instead.',
   milk_frozen: 'This milk is frozen, so it can’t go in the pitcher. Thaw it from your stash instead.',
 }
 

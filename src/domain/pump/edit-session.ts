@@ -19,7 +19,7 @@ import type { SessionForm } from '@/domain/records/session-draft'
 import type { Result } from '@/domain/result'
 
 export type TransferError = 'milk_expired' | 'milk_frozen'
-export type EditSessionError = SessionFormError | StoreMilkError | TransferError | 'session_not_found'
+export type EditSessionError = SessionFormError | StoreMilkError | TransferError | 'session_not_found' | 'milk_touched'
 
 interface SessionEdit {
   storedSession: Session
@@ -59,6 +59,14 @@ function updateFreshFeed(feed: Feed, { storedSession, session }: SessionEdit, co
   return { ...timedFeed, id: feed.id, amountMl: getSessionTotalMl(session) }
 }
 
+function updateTouchedMilk(log: Log, { storedSession, session }: SessionEdit): Result<Log, 'milk_touched'> {
+  // A session of 0 ml counts as having no milk, so its next edit would store the same milk again.
+  if (getSessionTotalMl(session) === 0) {
+    return createFailure('milk_touched')
+  }
+  return createSuccess(session.startedAt < storedSession.startedAt ? backdateSessionMilk(log, session) : log)
+}
+
 function updateUntouchedMilk(log: Log, edit: SessionEdit, context: RuleContext): Result<Log, EditSessionError> {
   const { session, form, milk } = edit
   const transferError = findTransferError(milk, session.destination, context.nowMs)
@@ -93,10 +101,8 @@ export function saveSessionEdit(log: Log, form: SessionForm, context: RuleContex
   }
   const session = validation.value
   const savedLog = changeSessions(removeSessionEditDraft(log, form.id), { removed: [storedSession], added: [session] })
-  if (milk.kind === 'touched') {
-    return createSuccess(session.startedAt < storedSession.startedAt ? backdateSessionMilk(savedLog, session) : savedLog)
-  }
-  return updateUntouchedMilk(savedLog, { storedSession, session, form, milk }, context)
+  const edit = { storedSession, session, form, milk }
+  return milk.kind === 'touched' ? updateTouchedMilk(savedLog, edit) : updateUntouchedMilk(savedLog, edit, context)
 }
 
 /** Deletes a session and, if `removesMilk` is set, its untouched milk. */
