@@ -9,16 +9,6 @@ export interface DocumentDefinition<Value> {
   salvageValue: (json: unknown) => Value
 }
 
-/** Returns undefined if `text` is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text)
-  }
-  catch {
-    return undefined
-  }
-}
-
 /** Defines a list in which an invalid record does not affect the others. */
 export function defineListDocument<Item>(key: string, itemSchema: z.ZodType<Item>): DocumentDefinition<readonly Item[]> {
   return {

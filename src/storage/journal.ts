@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { parseJson } from './document'
+import { parseJson } from '@/domain/json'
 
 import type { KeyValueStore } from './key-value-store'
 

@@ -1,8 +1,9 @@
 import { z } from 'zod'
 
+import { parseJson } from '@/domain/json'
 import { createFailure, createSuccess } from '@/domain/result'
 
-import { defineNullableDocument, parseJson } from './document'
+import { defineNullableDocument } from './document'
 import { openJournaledStore } from './journal'
 
 import type { DocumentDefinition } from './document'
