@@ -1,10 +1,13 @@
 import { router } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 
+import { findNextExpiryLocation } from '@/domain/notifications/expiry-alerts'
+
 import { usePumpLauncher } from './use-pump-launcher'
 import { useServices } from './use-services'
 import { useStores } from './use-stores'
 
+import type { Log } from '@/domain/log/log'
 import type { NotificationKind, NotificationResponse } from '@/domain/notifications/planned-notification'
 import type { Href } from 'expo-router'
 
@@ -14,10 +17,10 @@ function openTab(href: Href): void {
   router.navigate(href)
 }
 
-const SCREEN_OPENERS: Record<NotificationKind, () => void> = {
+const SCREEN_OPENERS: Record<NotificationKind, (log: Log, nowMs: number) => void> = {
   reminder: () => openTab('/'),
   timer: () => router.navigate('/pump'),
-  bag_expiry: () => openTab('/stash'),
+  bag_expiry: (log, nowMs) => openTab(`/stash?tab=${findNextExpiryLocation(log.bags, nowMs) ?? 'expired'}`),
   pitcher_expiry: () => router.navigate('/pitcher'),
   renewal: () => router.navigate('/reminders'),
 }
@@ -25,7 +28,7 @@ const SCREEN_OPENERS: Record<NotificationKind, () => void> = {
 /** Handles each tap on a notification once, including the tap that launched the app. */
 export function useNotificationResponses(): void {
   const { notifier } = useServices()
-  const { reminderStore } = useStores()
+  const { clockStore, logStore, reminderStore } = useStores()
   const { startPump } = usePumpLauncher()
 
   const handleResponse = useEffectEvent(({ notificationId, kind, action }: NotificationResponse) => {
@@ -36,7 +39,7 @@ export function useNotificationResponses(): void {
       startPump()
     }
     else {
-      SCREEN_OPENERS[kind]()
+      SCREEN_OPENERS[kind](logStore.getState().log, clockStore.refreshClock())
     }
   })
   useEffect(() => notifier.subscribeToResponses(response => handleResponse(response)), [notifier])

@@ -82,7 +82,7 @@ describe('interval', () => {
     await pressButton(/^End/)
     await pickDateTime('17:00')
 
-    expect(screen.getByText('Next tomorrow, 8:00 AM')).toBeOnTheScreen()
+    expect(screen.getByText('Tomorrow, 8:00 AM')).toBeOnTheScreen()
   })
 })
 

@@ -18,8 +18,12 @@ import { ClockRangeRows, IntervalRow } from './schedule-rows'
 
 import type { ReactNode } from 'react'
 
+const MAX_SHORT_PREVIEW_COUNT = 6
+
 const styles = StyleSheet.create({
-  preview: { rowGap: spacing.sm, paddingHorizontal: spacing.xxl, paddingBottom: spacing.xs },
+  preview: { alignSelf: 'center', rowGap: spacing.sm, paddingBottom: spacing.xs },
+  // Three times a line, so that the two lines are balanced.
+  shortPreview: { maxWidth: 250 },
 })
 
 export function FillDaySheet({ replacesTimes, onClose }: { replacesTimes: boolean, onClose: () => void }): ReactNode {
@@ -35,7 +39,15 @@ export function FillDaySheet({ replacesTimes, onClose }: { replacesTimes: boolea
   return (
     <Sheet title="Fill my day" message={replacesTimes ? 'These replace your current times.' : undefined} onClose={onClose}>
       {/* The sheet grows upwards, so a preview above the stepper does not move it between taps. */}
-      <Row accessible role="img" aria-label={`Preview: ${timeLabels.join(', ')}`} gap="sm" justify="center" isWrapping style={styles.preview}>
+      <Row
+        accessible
+        role="img"
+        aria-label={`Preview: ${timeLabels.join(', ')}`}
+        gap="sm"
+        justify="center"
+        isWrapping
+        style={[styles.preview, times.length <= MAX_SHORT_PREVIEW_COUNT && styles.shortPreview]}
+      >
         {timeLabels.map(label => <Badge key={label} tone="accent" label={label} />)}
       </Row>
       <ListGroup>

@@ -21,7 +21,7 @@ export function IntervalCard({ reminder }: { reminder: Reminder }): ReactNode {
   return (
     <ListGroup>
       <IntervalRow value={reminder.intervalMin} onChange={intervalMin => updateOptions({ intervalMin })} />
-      <Text variant="bodySmall" color="textSecondary" style={styles.note}>Counts from the start of your last pump.</Text>
+      <Text variant="bodySmall" color="textSecondary" style={styles.note}>From the start of your last pump</Text>
       <SwitchRow
         title="Only at certain hours"
         isOn={reminder.activeHours !== null}

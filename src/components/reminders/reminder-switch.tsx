@@ -13,13 +13,13 @@ import { isSameCalendarDay } from './reminder-text'
 import type { ReactNode } from 'react'
 
 function useNextReminderText(): string {
-  const { formatInlineDateTime, formatTime } = useFormatter()
+  const { formatDateTime, formatTime } = useFormatter()
   const nowMs = useNowMs()
   const dueAt = useNextReminderTime()
   if (dueAt === null) {
     return 'No times set yet'
   }
-  return isSameCalendarDay(dueAt, nowMs) ? `Next at ${formatTime(dueAt)}` : `Next ${formatInlineDateTime(dueAt)}`
+  return isSameCalendarDay(dueAt, nowMs) ? `Next at ${formatTime(dueAt)}` : formatDateTime(dueAt)
 }
 
 export function ReminderSwitch({ isEnabled }: { isEnabled: boolean }): ReactNode {

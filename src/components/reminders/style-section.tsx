@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
 
 function describeAlarm(permissionState: PermissionState): string {
   if (!canSoundAlarms(permissionState)) {
-    return 'Alarms won’t sound on Silent until you allow them.'
+    return 'Won’t sound on Silent until allowed.'
   }
   // Only iOS has alarms without a full-screen option, and only iOS can hide or lock an app.
   return permissionState.fullScreen === 'unsupported'
@@ -71,7 +71,7 @@ export function StyleSection({ reminder }: { reminder: Reminder }): ReactNode {
         {showsAlarmOptions && permissionState.fullScreen !== 'unsupported' && (
           <SwitchRow
             title="Full-screen alarm"
-            subtitle="Shows over the lock screen"
+            subtitle={permissionState.fullScreen === 'granted' ? 'Shows over the lock screen' : 'Needs your permission'}
             isOn={reminder.fullScreen}
             onChange={fullScreen => reminderStore.updateOptions({ fullScreen })}
           />

@@ -67,7 +67,7 @@ export function TimesCard({ times }: { times: readonly ClockTime[] }): ReactNode
   return (
     <Card>
       {times.length === 0 && (
-        <Text variant="bodySmall" color="textSecondary">Add the times you pump, or fill a whole day at once.</Text>
+        <Text variant="bodySmall" color="textSecondary">Add your times, or fill a whole day.</Text>
       )}
       <View style={styles.grid}>
         {times.map(time => (

@@ -1,11 +1,13 @@
 import { getOpenPitcher } from '@/domain/pitcher/pitcher-entries'
 import { EXPIRY_WARNING_MS } from '@/domain/stash/expiry'
+import { listAvailableBags } from '@/domain/stash/stash-totals'
 import { getLocalDayKey } from '@/domain/time'
 
 import { createNotification } from './planned-notification'
 
 import type { PlannedNotification } from './planned-notification'
 import type { Log } from '@/domain/log/log'
+import type { BagLocation } from '@/domain/records/bag'
 import type { DayKey } from '@/domain/time'
 
 interface ExpiryGroup {
@@ -46,4 +48,9 @@ export function planExpiryAlerts({ bags, pitcher }: Pick<Log, 'bags' | 'pitcher'
   const bagAlerts = groupBagsByExpiryDay(bags.filter(bag => bag.thawedAt === null)).map(createBagAlert)
   const openPitcher = getOpenPitcher(pitcher)
   return openPitcher ? [...bagAlerts, createPitcherAlert(openPitcher.expiresAt)] : bagAlerts
+}
+
+/** Returns the location of the unexpired bag that expires first, or undefined if there is none. */
+export function findNextExpiryLocation(bags: Log['bags'], nowMs: number): BagLocation | undefined {
+  return listAvailableBags(bags, nowMs).sort((first, second) => first.expiresAt - second.expiresAt)[0]?.location
 }
