@@ -3,12 +3,12 @@ import { countRecords } from '@/domain/backup/backup-format'
 import { createBackup, serializeBackup } from '@/domain/backup/create-backup'
 import { getMonthKey } from '@/domain/log/monthly-collection'
 import { DAY_MS } from '@/domain/time'
+import { readLog } from '@/storage/log-storage'
 import { backupDatesDocument } from '@/stores/backup-store'
 
 import { completeJob } from '../complete-job'
 import { getBackupFileKey } from '../fakes/backup-files'
-import { createDemoLog } from './demo-log'
-import { createFlagScenarios } from './scenario'
+import { createFlagScenarios, requireStorage } from './scenario'
 
 import type { Scenario, ScenarioContext } from './scenario'
 import type { BackupDates } from '@/domain/backup/backup-dates'
@@ -21,10 +21,11 @@ function createBackupAgeScenario(ageDays: number): Scenario {
   }
 }
 
-/** Truncates this month's sessions. The browser preview also gets yesterday's demo log as a daily backup. */
+/** Truncates this month's sessions. The browser preview also gets a daily backup with the sessions up to yesterday. */
 function damageLog({ nowMs, keyValueStore }: ScenarioContext): void {
   const createdAt = nowMs - DAY_MS
-  const backup = completeJob(createBackup(createDemoLog(createdAt), createdAt))
+  const { sessions, ...content } = completeJob(createBackup(readLog(requireStorage(keyValueStore)), createdAt))
+  const backup = { ...content, sessions: sessions.filter(session => session.startedAt < createdAt) }
   const fileName = getAutomaticBackupName({ kind: 'daily', createdAt, recordCount: countRecords(backup), quarantineCount: 0 })
   keyValueStore.setValue(getBackupFileKey(fileName), serializeBackup(backup))
   keyValueStore.setValue(`sessions/${getMonthKey(nowMs)}`, '[{"id":')

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { useState } from 'react'
 
 import { DATASET_OPTIONS } from '@/components/export/datasets'
-import { ExportEmptyState } from '@/components/export/export-empty-state'
+import { ExportEmptyAction, ExportEmptyState } from '@/components/export/export-empty-state'
 import { ExportPreviewCard } from '@/components/export/export-preview-card'
 import { FileActions } from '@/components/export/file-actions'
 import { JobStatus } from '@/components/export/job-status'
@@ -34,7 +34,7 @@ export default function ExportRoute(): ReactNode {
   const previewState = useExportPreview(request)
 
   // The key discards the outcome of a file that was made with other options.
-  const footer = previewState.status !== 'empty' && (
+  const fileActions = (
     <FileActions
       key={JSON.stringify(request)}
       shareLabel="Share CSV"
@@ -42,15 +42,14 @@ export default function ExportRoute(): ReactNode {
       onDeliver={method => exportStore.exportCsv(request, method)}
     />
   )
+  const emptyAction = <ExportEmptyAction request={request} onSelectAll={() => setSelection({ ...selection, preset: 'all' })} />
 
   return (
-    <Screen title="Export" navigation="back" footer={footer}>
+    <Screen title="Export" navigation="back" footer={previewState.status === 'empty' ? emptyAction : fileActions}>
       <SegmentedControl label="Records" options={DATASET_OPTIONS} value={dataset} onChange={setDataset} />
       <RangeFields selection={selection} onChange={setSelection} />
       {previewState.status === 'loading' && <JobStatus label="Reading your log" progress={previewState.progress} />}
-      {previewState.status === 'empty' && (
-        <ExportEmptyState request={request} onSelectAllDates={() => setSelection({ ...selection, preset: 'all' })} />
-      )}
+      {previewState.status === 'empty' && <ExportEmptyState request={request} />}
       {previewState.status === 'ready' && (
         <>
           <ExportPreviewCard preview={previewState.preview} />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 
 import { createExportPreview } from '@/domain/csv/csv-export'
-import { runInSlices } from '@/stores/run-in-slices'
+import { startJob } from '@/stores/run-in-slices'
 
 import { useToday } from './use-clock'
 import { useFormatter } from './use-formatter'
@@ -27,19 +27,13 @@ export function useExportPreview({ dataset, range, unit }: ExportRequest): Previ
   const lastDay = range?.lastDay
 
   useEffect(() => {
-    const abortController = new AbortController()
     // A long log takes too long to read again each minute, so the effect follows only the day.
     const { nowMs } = clockStore.getState()
     const request = { dataset, unit, range: firstDay && lastDay ? { firstDay, lastDay } : null }
-    void runInSlices(createExportPreview(log, request, { nowMs, decimalSeparator }), {
-      signal: abortController.signal,
+    return startJob(createExportPreview(log, request, { nowMs, decimalSeparator }), {
       onProgress: progress => setState({ status: 'loading', progress }),
-    }).then((preview) => {
-      if (preview !== undefined) {
-        setState(preview ? { status: 'ready', preview } : { status: 'empty' })
-      }
+      onResult: preview => setState(preview ? { status: 'ready', preview } : { status: 'empty' }),
     })
-    return () => abortController.abort()
   }, [log, dataset, firstDay, lastDay, unit, decimalSeparator, clockStore, today])
 
   return state

@@ -38,3 +38,18 @@ export async function runInSlices<Value>(job: Job<Value>, options: SliceOptions 
   }
   return undefined
 }
+
+/** `runInSlices` for an effect. Returns the function that cancels the job, after which neither listener is called. */
+export function startJob<Value>(
+  job: Job<Value>,
+  { onProgress, onResult }: Pick<SliceOptions, 'onProgress'> & { onResult: (value: Value) => void },
+): () => void {
+  const abortController = new AbortController()
+  const { signal } = abortController
+  void runInSlices(job, { signal, onProgress }).then((value) => {
+    if (value !== undefined && !signal.aborted) {
+      onResult(value)
+    }
+  })
+  return () => abortController.abort()
+}

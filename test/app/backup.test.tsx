@@ -10,7 +10,7 @@ import { buildBackupText } from '@test/support/file-contents'
 import { simulateSlowJobs } from '@test/support/slow-jobs'
 
 const BACKUP_TEXT = JSON.stringify(versionOneBackup)
-const SUGGESTION_TEXT = 'No backup in the last 30 days.'
+const SUGGESTION_TEXT = 'No backup for 30 days.'
 const DATA_LOSS_PATTERN = /Some saved data couldn’t be read/
 
 function launchWithSession(path: string) {
@@ -260,7 +260,7 @@ describe('automatic backup', () => {
     await pressButton('Continue')
     await pressButton('I understand')
 
-    expect(screen.getByText(/There’s an automatic backup from Jan 14/)).toBeOnTheScreen()
+    expect(screen.getByText(/There’s a backup from Jan 14/)).toBeOnTheScreen()
   })
 
   it('gives way to the file picker when there is none', async () => {

@@ -25,7 +25,7 @@ export function BackupBanners(): ReactNode {
     <Banner
       icon={Archive}
       tone="freezer"
-      message={`No backup in the last ${BACKUP_SUGGESTION_DAYS} days.`}
+      message={`No backup for ${BACKUP_SUGGESTION_DAYS} days.`}
       action={{ label: 'Back up', onPress: () => router.navigate('/backup') }}
       onDismiss={backupStore.postponeSuggestion}
     />

@@ -37,21 +37,19 @@ const styles = StyleSheet.create({
 })
 
 function LastBackupCard(): ReactNode {
-  const { formatRelativeDate, formatTime } = useFormatter()
+  const { formatRelativeDate } = useFormatter()
   const { lastBackupAt } = useStore(useStores().backupStore)
   return (
     <Card>
       <Row>
         <View style={styles.labels}>
           <Text variant="bodySmall" weight="medium" color="textSecondary">Last backup file made</Text>
-          {lastBackupAt === null
-            ? <Metric value="None yet" />
-            : <Metric value={formatRelativeDate(lastBackupAt)} unit={formatTime(lastBackupAt)} />}
+          <Metric value={lastBackupAt === null ? 'None yet' : formatRelativeDate(lastBackupAt)} />
         </View>
         <IconTile icon={Archive} tone="freezer" size="large" />
       </Row>
       <Text variant="bodySmall" color="textSecondary">
-        Your log is only on this phone. One file holds every pump, feed, bag, tag and setting. Keep a copy somewhere else.
+        Your log is only on this phone. One file holds every pump, feed, bag, tag and setting. Keep a copy elsewhere.
       </Text>
     </Card>
   )
@@ -72,7 +70,7 @@ export function BackupOverview(): ReactNode {
             icon={FolderOpen}
             tone="accent"
             title="Choose a backup file"
-            subtitle="See what it holds before anything changes"
+            subtitle="You’ll review it first"
             onPress={() => void restoreStore.pickBackupFile()}
           />
           {backups.map(backup => (

@@ -16,7 +16,7 @@ export function DataLossBanner(): ReactNode {
   const { backups, hasDataLoss } = useStore(automaticBackupStore)
   const dailyBackup = findLatestDailyBackup(backups)
   const offer = dailyBackup
-    ? `There’s an automatic backup from ${formatDate(dailyBackup.createdAt)}.`
+    ? `There’s a backup from ${formatDate(dailyBackup.createdAt)}.`
     : 'If something is missing, restore a backup file.'
 
   function handleRestore(): void {

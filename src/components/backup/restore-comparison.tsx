@@ -65,7 +65,7 @@ export function RestoreComparison({ preview }: { preview: RestorePreview }): Rea
         />
       )}
       {backupSummary.stash.totalMl > 0 && (
-        <Banner icon={Snowflake} message="Check your stash afterwards. Milk used or thawed since this backup comes back as it was." />
+        <Banner icon={Snowflake} message="Check your stash afterwards: it won’t show what you’ve used or thawed since." />
       )}
       {hasUnsavedPump && <Banner icon={Timer} message="The pump you haven’t saved yet is kept." />}
       {currentSummary.recordCount > 0 && (

@@ -30,7 +30,7 @@ function describePath(path: readonly PropertyKey[]): string {
 export function describeRestoreError({ code, path = [] }: RestoreError): ErrorText {
   const texts: Record<RestoreError['code'], ErrorText> = {
     empty_file: { title: 'This file is empty', message: 'If it’s in cloud storage, download it to this phone first.' },
-    truncated_file: { title: 'This file is incomplete', message: 'It was cut off or damaged. Download or copy it again.' },
+    truncated_file: { title: 'This file is incomplete or damaged', message: 'It was cut off or edited. Download or copy it again.' },
     foreign_file: {
       title: 'This isn’t a Milkwell backup',
       message: 'Look for a .json file whose name starts with “milkwell-backup”.',

@@ -3,6 +3,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import { Card } from '@/components/ui/card'
 import { DataTable } from '@/components/ui/data-table'
 import { Text } from '@/components/ui/text'
+import { formatDayRange } from '@/domain/format/day-range'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { DATASETS } from './datasets'
@@ -12,15 +13,14 @@ import type { ExportPreview } from '@/domain/csv/csv-export'
 import type { ReactNode } from 'react'
 
 export function ExportPreviewCard({ preview }: { preview: ExportPreview }): ReactNode {
-  const { formatCount, formatDate } = useFormatter()
-  const { fileName, rowCount, coveredRange: { firstDay, lastDay }, columnNames } = preview
+  const formatter = useFormatter()
+  const { fileName, rowCount, coveredRange, columnNames } = preview
   const { singularNoun, previewColumns, otherColumnsText } = DATASETS[preview.dataset]
-  const rangeText = firstDay === lastDay ? formatDate(firstDay) : `${formatDate(firstDay)} – ${formatDate(lastDay)}`
   const extentText = rowCount > preview.rows.length ? `The last ${preview.rows.length} rows. ` : ''
 
   function abbreviateTimestamp(timestamp: string): string {
     const [day = '', time] = timestamp.split(' ')
-    return `${formatDate(day)}, ${time}`
+    return `${formatter.formatDate(day)}, ${time}`
   }
 
   const rows = preview.rows.map(({ id, cells }) => ({
@@ -37,7 +37,7 @@ export function ExportPreviewCard({ preview }: { preview: ExportPreview }): Reac
         icon={FileSpreadsheet}
         tone="fridge"
         title={fileName}
-        subtitle={`${formatCount(rowCount, singularNoun)} · ${rangeText}`}
+        subtitle={`${formatter.formatCount(rowCount, singularNoun)} · ${formatDayRange(coveredRange, formatter)}`}
       />
       <DataTable label="Preview of the file" columns={previewColumns} rows={rows} />
       <Text variant="caption" color="textSecondary">{`${extentText}${otherColumnsText} are in the file too.`}</Text>

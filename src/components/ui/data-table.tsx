@@ -29,7 +29,7 @@ interface DataTableProps {
 const MAX_REGULAR_COLUMN_COUNT = 3
 
 const useStyles = createThemedStyles(colors => ({
-  header: { paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   row: { paddingVertical: 9, borderTopWidth: 1, borderColor: colors.border },
   afterNumeric: { marginLeft: spacing.sm },
 }))

@@ -2,7 +2,8 @@ import { z } from 'zod'
 
 import { scaleProgress } from '@/domain/job'
 import { parseJson } from '@/domain/json'
-import { bagSchema } from '@/domain/records/bag'
+import { computeDrawnMl } from '@/domain/pitcher/pitcher-draws'
+import { bagSchema, isArchivedBag } from '@/domain/records/bag'
 import { dayTagSchema } from '@/domain/records/day-tag'
 import { feedSchema } from '@/domain/records/feed'
 import { instantSchema } from '@/domain/records/fields'
@@ -28,24 +29,31 @@ export interface ParseBackupError {
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME), formatVersion: z.number().catch(0) })
 
+// The record schemas check each field by itself. These add the relations that the app's rules rely on.
+const consistentSessionSchema = sessionSchema
+  .refine(({ startedAt, endedAt }) => endedAt === null || endedAt > startedAt, { path: ['endedAt'] })
+
+const consistentBagSchema = bagSchema
+  .refine(bag => bag.remainingMl <= bag.volumeMl, { path: ['remainingMl'] })
+  .refine(bag => bag.remainingMl > 0 || isArchivedBag(bag), { path: ['state'] })
+
+const consistentPitcherSchema = pitcherSchema
+  .refine(({ entries }) => new Set(entries.map(entry => entry.id)).size === entries.length, { path: ['entries'] })
+  .refine(pitcher => computeDrawnMl(pitcher) >= 0, { path: ['volumeMl'] })
+
 // `validateRecords` validates the elements of the lists, so that the job can yield between them.
 const envelopeSchema = z.object({
   formatVersion: z.literal(BACKUP_FORMAT_VERSION),
   createdAt: instantSchema,
   settings: settingsSchema,
   reminder: reminderSchema,
-  pitcher: pitcherSchema
-    .refine(({ entries }) => new Set(entries.map(entry => entry.id)).size === entries.length, { path: ['entries'] })
-    .nullable(),
+  pitcher: consistentPitcherSchema.nullable(),
   dayTags: z.array(z.unknown()),
   sessions: z.array(z.unknown()),
   feeds: z.array(z.unknown()),
   bags: z.array(z.unknown()),
 })
 type Envelope = z.infer<typeof envelopeSchema>
-
-const timedSessionSchema = sessionSchema
-  .refine(({ startedAt, endedAt }) => endedAt === null || endedAt > startedAt, { path: ['endedAt'] })
 
 function createValueFailure(error: z.ZodError, parentPath: PropertyKey[] = []): Failure<ParseBackupError> {
   return createFailure({ code: 'invalid_value', path: [...parentPath, ...error.issues[0]?.path ?? []] })
@@ -101,7 +109,7 @@ export function* parseBackup(text: string): Job<Result<Backup, ParseBackupError>
   if (!envelope.ok) {
     return envelope
   }
-  const sessions = yield* scaleProgress(validateRecords(envelope.value, 'sessions', timedSessionSchema, 'id'), 0, 0.45)
+  const sessions = yield* scaleProgress(validateRecords(envelope.value, 'sessions', consistentSessionSchema, 'id'), 0, 0.45)
   if (!sessions.ok) {
     return sessions
   }
@@ -109,7 +117,7 @@ export function* parseBackup(text: string): Job<Result<Backup, ParseBackupError>
   if (!feeds.ok) {
     return feeds
   }
-  const bags = yield* scaleProgress(validateRecords(envelope.value, 'bags', bagSchema, 'id'), 0.8, 0.95)
+  const bags = yield* scaleProgress(validateRecords(envelope.value, 'bags', consistentBagSchema, 'id'), 0.8, 0.95)
   if (!bags.ok) {
     return bags
   }

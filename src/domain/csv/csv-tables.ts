@@ -1,8 +1,10 @@
+import { formatUtcOffset } from '@/domain/format/utc-offset'
 import { changeRecords, listMonthRecords } from '@/domain/log/monthly-collection'
 import { getFeedDay, getSessionDay } from '@/domain/log/queries'
 import { isArchivedBag } from '@/domain/records/bag'
 import { getSessionDurationMs, getSessionTotalMl } from '@/domain/records/session'
 import { isExpired } from '@/domain/stash/expiry'
+import { indexTagsByDay } from '@/domain/tags/day-tags'
 import { getLocalDayKey, getUtcOffsetMinutes, MINUTE_MS } from '@/domain/time'
 
 import type { Dataset } from './csv-request'
@@ -41,21 +43,14 @@ function formatTimestamp(instantMs: number | null, utcOffsetMinutes?: number): s
   return new Date(instantMs + offsetMs).toISOString().slice(0, 16).replace('T', ' ')
 }
 
-/** Formats as `UTC-05:00`. */
-function formatUtcOffset(utcOffsetMinutes: number): string {
-  const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0')
-  const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0')
-  return `UTC${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`
-}
-
 function getDurationMin(session: Session): number | null {
   const durationMs = getSessionDurationMs(session)
   return durationMs === null ? null : Math.round(durationMs / MINUTE_MS)
 }
 
 function createTagsColumn(dayTags: Log['dayTags']): Column<unknown> {
-  const tagsByDay = new Map(dayTags.map(({ date, tags }) => [date, tags.join(', ')]))
-  return { name: 'Tags', type: 'text', getValue: (_record, day) => tagsByDay.get(day) ?? null }
+  const tagsByDay = indexTagsByDay(dayTags)
+  return { name: 'Tags', type: 'text', getValue: (_record, day) => tagsByDay.get(day)?.join(', ') ?? null }
 }
 
 function defineTable<Item extends { id: string }>(
