@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures'
 import { scrollToEnd } from '../support/scrolling'
+import { simulateSlowJobs } from '../support/slow-jobs'
 
 test('week', async ({ app, checkScreen }) => {
   await app.openApp('demo', '/stats')
@@ -47,16 +48,26 @@ for (const [name, scenarios] of [['trends-locked', 'demo'], ['trends-empty', 'fi
 
 for (const [name, scenarios, period, expectedText] of [
   ['trends-one-day', 'second-day,premium', 'All', 'Jan 13'],
-  ['trends-month', 'demo,premium', '1 month', 'Dec 19'],
+  ['trends-month', 'demo,premium', '1 month', /^Dec \d+$/],
   ['trends-gaps', 'demo,log-gaps,premium,oz', 'All', 'Nov'],
   ['trends-stopped', 'demo,log-stopped,premium', '1 month', '–'],
-  ['trends-two-years', 'two-years,premium', 'All', 'Jun ’25'],
+  ['trends-two-years', 'two-years,premium', 'All', /’25$/],
 ]) {
   test(name, async ({ app, checkScreen }) => {
     await app.openApp(scenarios, '/stats')
     await app.pressControl('radio', 'Trends')
     await app.pressControl('radio', period)
-    await app.getText(expectedText).waitFor()
+    await app.getText(expectedText).first().waitFor()
     await checkScreen(name)
   })
 }
+
+test('trends-progress', async ({ app, page, checkScreen }) => {
+  await app.openApp('two-years,premium', '/stats')
+  await app.pressControl('radio', 'Trends')
+  await app.getText('All').waitFor()
+  await simulateSlowJobs(page)
+  await app.pressControl('radio', 'All')
+  await page.getByRole('progressbar').waitFor()
+  await checkScreen('trends-progress')
+})

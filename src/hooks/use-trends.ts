@@ -17,7 +17,7 @@ interface TrendsState {
 
 /** Computes the trends in slices, and only while the screen is visible. */
 export function useTrends(maxDayCount: number): TrendsState {
-  const source = useHistorySource()
+  const { sessions, dayTags, dayStartHour, today } = useHistorySource()
   const isFocused = useIsFocused()
   const [state, setState] = useState<TrendsState>({})
 
@@ -26,7 +26,7 @@ export function useTrends(maxDayCount: number): TrendsState {
       return undefined
     }
     const controller = new AbortController()
-    void runInSlices(computeTrends(source, maxDayCount), {
+    void runInSlices(computeTrends({ sessions, dayTags, dayStartHour, today }, maxDayCount), {
       signal: controller.signal,
       onProgress: progress => setState(({ trends }) => ({ trends, progress })),
     }).then((trends) => {
@@ -35,7 +35,7 @@ export function useTrends(maxDayCount: number): TrendsState {
       }
     })
     return () => controller.abort()
-  }, [isFocused, maxDayCount, source])
+  }, [isFocused, maxDayCount, sessions, dayTags, dayStartHour, today])
 
   return state
 }

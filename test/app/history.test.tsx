@@ -79,6 +79,15 @@ describe('history', () => {
     expect(screen.getByRole('button', { name: /^1:40 PM, 40\sml, Formula$/ })).toBeOnTheScreen()
   })
 
+  it('opens a feed for editing', async () => {
+    await launchHistory({ feeds: [buildFeed({ amountMl: 40, source: 'formula' })] })
+    await pressControl('radio', 'Feeds')
+
+    await pressButton(/^1:40 PM/)
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40')
+  })
+
   it('renders only the first rows of a long history', async () => {
     const sessions = Array.from({ length: 500 }, (_, index) => buildSession({ startedAt: NOW_MS - index * 3 * HOUR_MS }))
 
@@ -124,8 +133,11 @@ describe('history limit', () => {
     expect(screen.queryByRole('button', { name: 'See all with Premium' })).not.toBeOnTheScreen()
   })
 
-  it('shows day 31 with Premium', async () => {
-    await launchHistory({ sessions: [day31Session] }, { device: { isPremium: true } })
+  it('shows day 31 after a purchase', async () => {
+    await launchHistory({ sessions: [day31Session] })
+
+    await pressButton('See all with Premium')
+    await pressButton(/^Get Premium/)
 
     expect(screen.getByText('Tue, Dec 15')).toBeOnTheScreen()
   })
@@ -146,11 +158,11 @@ describe('day tags', () => {
     expect(app.readStoredLog().dayTags).toEqual([{ date: TODAY, tags: ['little sleep'] }])
   })
 
-  it('adds the typed tag on Done', async () => {
+  it.each(['Done', 'Dismiss sheet'])('adds the typed tag on %s', async (buttonName) => {
     await openTagsSheet()
 
     await enterText('Your own tag', 'New flange')
-    await pressButton('Done')
+    await pressButton(buttonName)
 
     expect(screen.getByRole('button', { name: 'Tags for Today: New flange' })).toBeOnTheScreen()
   })

@@ -29,7 +29,7 @@ export default function HistoryRoute(): ReactNode {
       title="History"
       actions={(
         <>
-          <IconButton icon={Share} label="Export" onPress={() => router.navigate('/export')} />
+          <IconButton icon={Share} label="Export" onPress={() => router.navigate(`/export?dataset=${kind}s`)} />
           <IconButton icon={Plus} label={`Add ${kind}`} onPress={addRecord} />
         </>
       )}

@@ -13,7 +13,8 @@ export function compareByDayDescending(first: { day: DayKey }, second: { day: Da
   return first.day < second.day ? 1 : -1
 }
 
-function groupByDay<Item>(records: readonly Item[], getDay: (record: Item) => DayKey): DayGroup<Item>[] {
+/** Returns the days that `records` cover, newest first. */
+export function groupByDay<Item>(records: readonly Item[], getDay: (record: Item) => DayKey): DayGroup<Item>[] {
   const groups = new Map<DayKey, DayGroup<Item>>()
   for (const record of records) {
     const day = getDay(record)

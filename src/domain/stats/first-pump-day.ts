@@ -6,7 +6,7 @@ import type { HistorySource } from '@/domain/history/history'
 import type { DayKey } from '@/domain/time'
 
 /** Returns the earliest day that has a session, or null without sessions. Loads only the oldest months. */
-export function findFirstPumpDay({ sessions, dayStartHour }: HistorySource): DayKey | null {
+export function findFirstPumpDay({ sessions, dayStartHour }: Pick<HistorySource, 'sessions' | 'dayStartHour'>): DayKey | null {
   for (const monthKey of listMonthKeys(sessions)) {
     const [oldestSession] = listMonthRecords(sessions, monthKey)
     if (oldestSession) {

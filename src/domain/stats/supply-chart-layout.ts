@@ -106,7 +106,7 @@ export function layOutSupplyChart(trends: Trends, { width, height }: PlotSize, u
     ...buildPaths(segments, height),
     points: segments.flat(),
     volumeTicks: [0, 1, 2].map(index => ({ y: height - index * height / 2, amount: index * tickAmount })),
-    dayTicks: listTickDays(range, dayTickPrecision).map(day => ({ x: getDayX(day), day })),
+    dayTicks: listTickDays(range, dayTickPrecision, width).map(day => ({ x: getDayX(day), day })),
     dayTickPrecision,
   }
 }

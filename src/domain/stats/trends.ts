@@ -28,12 +28,14 @@ export interface Trends {
   tagComparisons: TagComparison[]
 }
 
+type TrendsSource = Pick<HistorySource, 'sessions' | 'dayTags' | 'dayStartHour' | 'today'>
+
 interface PumpDay extends DayTotal {
   sessions: Session[]
 }
 
 /** Returns the days in `range` that have a session, oldest first. */
-function* readPumpDays(source: HistorySource, { firstDay, lastDay }: DayRange): Job<PumpDay[]> {
+function* readPumpDays(source: TrendsSource, { firstDay, lastDay }: DayRange): Job<PumpDay[]> {
   const dayCount = countDaysBetween(firstDay, lastDay) + 1
   const pumpDays: PumpDay[] = []
   for (const { day, records } of iterateDayGroups(source.sessions, session => getSessionDay(session, source.dayStartHour))) {
@@ -49,7 +51,7 @@ function* readPumpDays(source: HistorySource, { firstDay, lastDay }: DayRange): 
 }
 
 /** Computes the trends of at most `maxDayCount` days that end yesterday. Returns null until a day with a pump is over. */
-export function* computeTrends(source: HistorySource, maxDayCount: number): Job<Trends | null> {
+export function* computeTrends(source: TrendsSource, maxDayCount: number): Job<Trends | null> {
   const { today } = source
   const dayCount = Math.min(maxDayCount, countDaysBetween(findFirstPumpDay(source) ?? today, today))
   if (dayCount < 1) {

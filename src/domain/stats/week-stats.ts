@@ -1,3 +1,4 @@
+import { groupByDay } from '@/domain/history/day-groups'
 import { isDayVisible } from '@/domain/history/history'
 import { getFeedDay, getSessionDay, listFeedsInRange, listSessionsInRange } from '@/domain/log/queries'
 import { computeSessionTotals } from '@/domain/pump/session-totals'
@@ -56,12 +57,14 @@ function listDayStats(source: HistorySource, range: DayRange, firstPumpDay: DayK
   const { dayStartHour } = source
   const rangeSessions = listSessionsInRange(source.sessions, range, dayStartHour)
   const rangeFeeds = listFeedsInRange(source.feeds, range, dayStartHour)
+  const sessionGroups = groupByDay(rangeSessions, session => getSessionDay(session, dayStartHour))
+  const feedGroups = groupByDay(rangeFeeds, feed => getFeedDay(feed, dayStartHour))
   const tagsByDay = indexTagsByDay(source.dayTags)
 
   return listDays(range).map((day) => {
     const isVisible = isDayVisible(day, source)
-    const sessions = rangeSessions.filter(session => isVisible && getSessionDay(session, dayStartHour) === day)
-    const feeds = rangeFeeds.filter(feed => isVisible && getFeedDay(feed, dayStartHour) === day)
+    const sessions = sessionGroups.find(group => isVisible && group.day === day)?.records ?? []
+    const feeds = feedGroups.find(group => isVisible && group.day === day)?.records ?? []
     return {
       day,
       sessions,
