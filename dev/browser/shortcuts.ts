@@ -1,5 +1,5 @@
 import type { FlagStore } from '../scenarios/flag-store'
-import type { ShortcutCapabilities, Shortcuts, TileRequestResult } from '@/services/shortcuts'
+import type { ShortcutCapabilities, Shortcuts } from '@/services/shortcuts'
 
 const START_PATH = '/pump/start'
 
@@ -23,17 +23,12 @@ export function createBrowserShortcuts(flags: FlagStore): Shortcuts {
     return hadStartRequest
   }
 
-  async function requestTile(): Promise<TileRequestResult> {
-    return flags.hasFlag('shortcuts-refused') ? 'failed' : 'added'
-  }
-
   return {
     getCapabilities,
     consumeStartRequest,
     subscribeToStartRequests: () => () => {},
     writeWidgetSnapshot: () => {},
-    requestTile,
-    // A browser has no launcher that could show the dialog.
-    requestWidget: async () => false,
+    requestTile: async () => flags.hasFlag('shortcuts-refused') ? 'failed' : 'added',
+    requestWidget: async () => !flags.hasFlag('shortcuts-refused'),
   }
 }

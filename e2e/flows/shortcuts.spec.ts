@@ -12,6 +12,15 @@ test('the start link opens a running timer', async ({ app }) => {
   await expect(app.getInput('Left amount')).toHaveValue('60')
 })
 
+test('the start link keeps the timer hidden until the app is unlocked', async ({ app, page }) => {
+  await app.openApp('empty,premium,locked', '/pump/start')
+  await expect(page.getByRole('timer')).toHaveCount(0)
+
+  await app.pressButton('Unlock')
+
+  await expect(page.getByRole('timer')).toBeVisible()
+})
+
 test('a reload after saving does not replay the start link', async ({ app, page }) => {
   await app.openApp('empty', '/pump/start')
   await app.enterText('Left amount', '60')

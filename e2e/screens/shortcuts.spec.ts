@@ -12,6 +12,12 @@ test('Premium on Android', async ({ app, checkScreen }) => {
   await checkScreen('shortcuts-widget')
 })
 
+test('app lock', async ({ app, checkScreen }) => {
+  await app.openApp('demo,premium,locked', '/shortcuts')
+  await app.pressButton('Unlock')
+  await checkScreen('shortcuts-widget-locked')
+})
+
 test('running timer and a refused tile', async ({ app, checkScreen }) => {
   await app.openApp('demo,premium,running-timer,shortcuts-refused', '/shortcuts')
   await checkScreen('shortcuts-widget-running')

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button'
 import { Screen } from '@/components/ui/screen'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { openUpgradePrompt } from '@/hooks/navigation'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useEntitlement } from '@/hooks/use-device'
 import { useServices } from '@/hooks/use-services'
 
@@ -20,6 +21,7 @@ type ShortcutKind = 'widget' | 'quick_start'
 export default function ShortcutsRoute(): ReactNode {
   const capabilities = useServices().shortcuts.getCapabilities()
   const hasWidget = useEntitlement('widget')
+  const isCompact = useCompactLayout()
   const [kind, setKind] = useState<ShortcutKind>('widget')
   const options: Option<ShortcutKind>[] = [
     { value: 'widget', label: 'Widget' },
@@ -38,7 +40,7 @@ export default function ShortcutsRoute(): ReactNode {
 
   return (
     <Screen
-      title="Widget and quick start"
+      title={isCompact ? 'Quick start' : 'Widget and quick start'}
       navigation="back"
       toolbar={<SegmentedControl label="Shortcut" options={options} value={kind} onChange={setKind} />}
       footer={renderFooter()}

@@ -14,7 +14,7 @@ export interface ShortcutCapabilities {
   canRequestWidget: boolean
 }
 
-export type TileRequestResult = 'added' | 'already_added' | 'declined' | 'failed'
+type TileRequestResult = 'added' | 'already_added' | 'declined' | 'failed'
 
 /** The ways to start a pump from outside the app: the link, the widget, the tile and the Control Center button. */
 export interface Shortcuts {

@@ -1,10 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native'
 
 import { START_LINK } from '@/domain/shortcuts/start-request'
-import { HOUR_MS, MINUTE_MS } from '@/domain/time'
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time'
 import { Root } from '@/root'
 import { advanceTime, launchApp, pressButton } from '@test/support/app'
 import { buildRunningDraft, buildStoppedDraft, NOW_MS } from '@test/support/builders'
+import { createTestBiometrics } from '@test/support/fakes/biometrics'
 
 const START_PATH = '/pump/start'
 
@@ -30,6 +31,10 @@ async function reloadApp(app) {
   await advanceTime(0)
 }
 
+function createLockedOptions() {
+  return { device: { isPremium: true, isLockEnabled: true }, services: { biometrics: createTestBiometrics('cancelled') } }
+}
+
 async function savePump(app) {
   await app.suspendApp(10 * MINUTE_MS)
   await pressButton('Stop')
@@ -45,6 +50,23 @@ describe.each([
 
     expect(screen.getByRole('timer')).toHaveTextContent('0:00')
     expect(app.readStoredLog().sessionDraft).toMatchObject({ state: 'running', startedAt: NOW_MS })
+  })
+
+  it('starts the timer and keeps it hidden under app lock', async () => {
+    const app = await deliverLink(createLockedOptions())
+
+    expect(screen.queryByRole('timer')).toBeNull()
+    expect(app.readStoredLog().sessionDraft).toMatchObject({ state: 'running', startedAt: NOW_MS })
+  })
+
+  it('shows the timer after unlocking', async () => {
+    const app = await deliverLink(createLockedOptions())
+    await advanceTime(5 * SECOND_MS)
+    app.services.biometrics.authenticateUser.mockResolvedValue('authenticated')
+
+    await pressButton('Unlock')
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:05')
   })
 
   it('opens a running timer without changing it', async () => {
@@ -136,6 +158,24 @@ describe('start link', () => {
 
     expect(screen.getByRole('heading', { name: 'Storage guide' })).toBeOnTheScreen()
     expect(app.readStoredLog().sessionDraft).toBeNull()
+  })
+
+  it('leaves no second timer screen below a screen that covered the timer', async () => {
+    const app = await launchWithLink()
+    await openLink(app, 'milkwell://storage-guide')
+
+    await openLink(app)
+
+    expect(screen.getAllByRole('timer', { includeHiddenElements: true })).toHaveLength(1)
+  })
+
+  it('hides a sheet that the previous screen left open', async () => {
+    const app = await launchApp({ path: '/settings' })
+    await pressButton('Disclaimer')
+
+    await openLink(app)
+
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull()
   })
 
   it('handles a request that was stored while the app was in the background', async () => {

@@ -20,7 +20,10 @@ export function AddWidgetButton(): ReactNode {
 
   async function handlePress(): Promise<void> {
     const isDialogShown = await shortcuts.requestWidget().catch(() => false)
-    if (!isDialogShown) {
+    if (isDialogShown) {
+      toastStore.showToast('Confirm to add it to your home screen')
+    }
+    else {
       toastStore.showErrorToast('Couldn’t add the widget from here. Follow the steps instead.')
     }
   }

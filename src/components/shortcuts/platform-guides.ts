@@ -14,7 +14,7 @@ export const PLATFORM_GUIDES: Record<ShortcutCapabilities['platform'], PlatformG
     quickStartTitle: 'Quick Settings tile',
     quickStartDescription: 'Start a pump from any screen. The tile stays lit while your timer runs.',
     quickStartSteps: [
-      'Swipe down twice from the top of the screen.',
+      'Swipe down twice from the top.',
       'Tap the pencil, or Edit.',
       'Drag Start Pump in among your tiles.',
     ],

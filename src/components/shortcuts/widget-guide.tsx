@@ -27,7 +27,7 @@ export function WidgetGuide({ capabilities }: { capabilities: ShortcutCapabiliti
         description="See today’s total and your last pump, and start the next one with a tap."
       >
         <WidgetPreview
-          label={isEntitled ? 'Your widget' : 'With Premium'}
+          label={isEntitled ? 'Preview' : 'With Premium'}
           snapshot={createWidgetSnapshot({ ...input, isEntitled: true }, nowMs)}
         />
         {!isEntitled && <WidgetPreview label="Free version" snapshot={createWidgetSnapshot(input, nowMs)} />}

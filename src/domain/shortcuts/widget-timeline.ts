@@ -15,7 +15,7 @@ export interface TimelineInput extends Pick<Log, 'sessions'>, Pick<Settings, 'un
 }
 
 /** The widget's three lines: "Today", "520 ml", "Last pump 11:30 AM". */
-export interface WidgetText {
+interface WidgetText {
   title: string
   value: string
   unit: string
