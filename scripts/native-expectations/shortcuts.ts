@@ -5,7 +5,7 @@ import type { Colors } from '@/theme/colors'
 
 const ANDROID_SOURCES = 'modules/shortcuts/android/src/main'
 const APP_GROUP_ENTITLEMENT = ['<key>com.apple.security.application-groups</key>', '<string>group.app.milkwell</string>']
-const APP_GROUP_NAMES = ['"group.app.milkwell"', '"widgetSnapshot"', '"controlRequestedAt"', '"MilkwellControlRequest"']
+const APP_GROUP_NAMES = ['"group.app.milkwell"', '"widget-snapshot.json"', '"controlRequestedAt"', '"MilkwellControlRequest"']
 const WIDGET_COLOR_NAMES = ['surface', 'text', 'textSecondary', 'accent', 'primary', 'onPrimary'] as const
 
 function listAndroidColors(colors: Colors): string[] {
