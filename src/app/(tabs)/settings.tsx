@@ -11,6 +11,7 @@ import { AppLockRow } from '@/components/lock/app-lock-row'
 import { PremiumCard } from '@/components/premium/premium-card'
 import { ExpiryAlertsRow } from '@/components/reminders/expiry-alerts-row'
 import { RemindersRow } from '@/components/reminders/reminders-row'
+import { DeleteAllDataRow } from '@/components/settings/delete-all-data-row'
 import { DisclaimerRow } from '@/components/settings/disclaimer-row'
 import { DarkModeRow, DayStartRow, TimerLimitRow, UnitRow } from '@/components/settings/preference-rows'
 import { SharingRow } from '@/components/sharing/sharing-row'
@@ -57,6 +58,7 @@ export default function SettingsRoute(): ReactNode {
           <DisclaimerRow />
         </ListGroup>
       </Section>
+      <ListGroup><DeleteAllDataRow /></ListGroup>
       <Text variant="caption" color="textSecondary" align="center">{`Milkwell ${Constants.expoConfig?.version ?? ''}`}</Text>
     </Screen>
   )
