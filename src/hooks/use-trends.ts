@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
 
 import { computeTrends } from '@/domain/stats/trends'
-import { runInSlices } from '@/stores/run-in-slices'
+import { startJob } from '@/stores/run-in-slices'
 
 import { useHistorySource } from './use-history-source'
 
@@ -25,16 +25,10 @@ export function useTrends(maxDayCount: number): TrendsState {
     if (!isFocused) {
       return undefined
     }
-    const controller = new AbortController()
-    void runInSlices(computeTrends({ sessions, dayTags, dayStartHour, today }, maxDayCount), {
-      signal: controller.signal,
+    return startJob(computeTrends({ sessions, dayTags, dayStartHour, today }, maxDayCount), {
       onProgress: progress => setState(({ trends }) => ({ trends, progress })),
-    }).then((trends) => {
-      if (trends !== undefined) {
-        setState({ trends })
-      }
+      onResult: trends => setState({ trends }),
     })
-    return () => controller.abort()
   }, [isFocused, maxDayCount, sessions, dayTags, dayStartHour, today])
 
   return state
