@@ -50,7 +50,7 @@ export function planNotifications(log: Log, context: PlanContext): PlannedNotifi
 
   const plan = listUpcoming([
     ...planTimerNotifications(log),
-    ...testDueAt === null ? [] : [createTestReminder(testDueAt, delivery)],
+    ...testDueAt !== null && log.reminder.enabled ? [createTestReminder(testDueAt, delivery)] : [],
     ...reminders.slice(0, MAX_REMINDER_COUNT),
     ...expiryAlerts.slice(0, MAX_EXPIRY_ALERT_COUNT),
   ], afterMs)

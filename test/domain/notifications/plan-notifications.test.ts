@@ -40,6 +40,10 @@ describe('reminders', () => {
     expect(lastEntry).toMatchObject({ kind: 'renewal', dueAt: lastReminder.dueAt + 3 * HOUR_MS })
   })
 
+  it('omits a pending test reminder once reminders are off', () => {
+    expect(createPlan({}, { testDueAt: NOW_MS + 5000 })).toEqual([])
+  })
+
   it.each([
     [{}, { style: 'alarm', fullScreen: true }],
     [{ fullScreen: 'denied' }, { style: 'alarm', fullScreen: false }],
