@@ -1,6 +1,7 @@
+import { router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 
-import { countContainers, findInitialTab, getTabContent } from '@/domain/stash/stash-list'
+import { countContainers, findInitialTab, getTabContent, stashTabSchema } from '@/domain/stash/stash-list'
 
 import { useBackPress } from './use-back-press'
 import { useBagSelection } from './use-bag-selection'
@@ -23,13 +24,15 @@ export interface StashView extends TabContent {
   endSelection: () => void
 }
 
-/** The Stash screen's current tab, its content and its selection. */
+/** The Stash screen's current tab, its content and its selection. The tab is a route parameter, so that a link can set it. */
 export function useStashView(): StashView {
   const bags = useLog(log => log.bags)
   const pitcher = useLog(log => log.pitcher)
   const nowMs = useNowMs()
   const stash = { bags, pitcher }
-  const [tab, setTab] = useState(() => findInitialTab(stash, nowMs))
+  const params = useLocalSearchParams()
+  const [initialTab] = useState(() => findInitialTab(stash, nowMs))
+  const tab = stashTabSchema.safeParse(params.tab).data ?? initialTab
   const [isSelecting, setIsSelecting] = useState(false)
   const content = getTabContent(stash, tab, nowMs)
   const selection = useBagSelection(content.bags, () => false)
@@ -46,7 +49,7 @@ export function useStashView(): StashView {
 
   function showTab(nextTab: StashTab): void {
     endSelection()
-    setTab(nextTab)
+    router.setParams({ tab: nextTab })
   }
 
   useBackPress(isSelecting, endSelection)

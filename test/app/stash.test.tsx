@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native'
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time'
 import { advanceTime, enterText, launchApp, pickDateTime, pressButton, pressControl } from '@test/support/app'
 import { buildFrozenBag, buildThawedBag } from '@test/support/bag-builders'
-import { buildBag, buildBags, buildPitcher, NOW_MS } from '@test/support/builders'
+import { buildBag, buildBags, buildPitcher, buildStoppedDraft, NOW_MS } from '@test/support/builders'
 
 const BAG_ROW_NAME = /^\d+\sml(?: · (?:Fridge|Freezer))?$/
 
@@ -46,6 +46,22 @@ describe('stash tab', () => {
 
     expect(screen.getByLabelText(/Fridge 180\sml, Freezer 150\sml, Deep freezer 0\sml/)).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: /80\sml · Pitcher/ })).toBeOnTheScreen()
+  })
+
+  it('opens the tab that the link names', async () => {
+    await launchApp({ path: '/stash?tab=deep_freezer', log: { bags: [buildBag()] } })
+
+    expect(screen.getByRole('radio', { name: 'Deep freezer' })).toBeChecked()
+  })
+
+  it('still holds 300 ml after 90 ml is pumped and fed fresh', async () => {
+    const sessionDraft = buildStoppedDraft({ leftAmount: 90, destination: 'fresh' })
+    const app = await launchApp({ log: { bags: [buildBag({ volumeMl: 300 })], sessionDraft } })
+
+    await pressButton('Save')
+
+    expect(screen.getByText(/^300\sml in 1 bag$/)).toBeOnTheScreen()
+    expect(app.readStoredLog().feeds).toMatchObject([{ source: 'fresh', amountMl: 90 }])
   })
 
   it('lists an expired pitcher under Expired', async () => {

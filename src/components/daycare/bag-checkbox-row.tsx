@@ -9,6 +9,7 @@ export function BagCheckboxRow({ bag, selection }: { bag: Bag, selection: BagSel
     <BagRow
       bag={bag}
       showsLocation={bag.thawedAt === null}
+      showsPackedBadge={false}
       selection={{ role: 'checkbox', isChecked: selection.isSelected(bag) }}
       onPress={() => selection.toggleBags([bag])}
     />

@@ -19,12 +19,14 @@ interface BagRowProps extends Pick<ListRowProps, 'onPress' | 'onLongPress'> {
   bag: Bag
   /** Set it in a list that mixes locations. */
   showsLocation?: boolean
+  /** Turn it off in a list of packed bags. */
+  showsPackedBadge?: boolean
   /** Makes the row a choice with a checkmark. It then shows the countdown only as a warning. */
   selection?: { role: 'checkbox' | 'radio', isChecked: boolean }
 }
 
 /** A `ListGroup` row with a bag's volume, pump time, label and countdown. */
-export function BagRow({ bag, showsLocation, selection, ...pressProps }: BagRowProps): ReactNode {
+export function BagRow({ bag, showsLocation, showsPackedBadge = true, selection, ...pressProps }: BagRowProps): ReactNode {
   const formatter = useFormatter()
   const nowMs = useNowMs()
   const isCompact = useCompactLayout()
@@ -41,7 +43,7 @@ export function BagRow({ bag, showsLocation, selection, ...pressProps }: BagRowP
       title={formatter.formatVolume(bag.remainingMl) + (showsLocation ? ` · ${location.label}` : '')}
       titleAccessory={(
         <>
-          {bag.state === 'packed' && <Badge tone="accent" label="Packed" />}
+          {showsPackedBadge && bag.state === 'packed' && <Badge tone="accent" label="Packed" />}
           {bag.thawedAt !== null && <Badge tone="freezer" label="Thawed" />}
           {isCountdownInline && countdown}
         </>

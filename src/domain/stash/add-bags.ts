@@ -14,7 +14,7 @@ import type { Bag } from '@/domain/records/bag'
 import type { BagForm } from '@/domain/records/bag-draft'
 import type { Result } from '@/domain/result'
 
-export type NewBagStorageError = PumpTimeError | ThawTimeError
+type NewBagStorageError = PumpTimeError | ThawTimeError
 export type AddBagsError = NewBagStorageError | BagContentError | 'expires_immediately' | 'bag_limit'
 
 export interface AddBagsRequest {

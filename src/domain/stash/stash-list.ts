@@ -1,4 +1,5 @@
 import dayjs from 'dayjs'
+import { z } from 'zod'
 
 import { getOpenPitcher } from '@/domain/pitcher/pitcher-entries'
 import { locationSchema } from '@/domain/records/bag'
@@ -6,13 +7,14 @@ import { locationSchema } from '@/domain/records/bag'
 import { isExpired, isExpiringSoon } from './expiry'
 
 import type { Log } from '@/domain/log/log'
-import type { Bag, BagLocation } from '@/domain/records/bag'
+import type { Bag } from '@/domain/records/bag'
 import type { Pitcher } from '@/domain/records/pitcher'
 
 /** With more bags than this in a tab, only the oldest month starts expanded. */
 const MAX_EXPANDED_BAG_COUNT = 30
 
-export type StashTab = BagLocation | 'expired'
+export const stashTabSchema = z.enum([...locationSchema.options, 'expired'])
+export type StashTab = z.infer<typeof stashTabSchema>
 
 type Stash = Pick<Log, 'bags' | 'pitcher'>
 
