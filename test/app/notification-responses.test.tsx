@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { MINUTE_MS } from '@/domain/time'
+import { DAY_MS, MINUTE_MS } from '@/domain/time'
 import { advanceTime, launchApp, pressButton } from '@test/support/app'
-import { buildRunningDraft, buildStoppedDraft, NOW_MS } from '@test/support/builders'
+import { buildBag, buildRunningDraft, buildStoppedDraft, NOW_MS } from '@test/support/builders'
 import { createTestNotifier } from '@test/support/fakes/notifier'
 
 const START_RESPONSE = { notificationId: 'reminder-1', kind: 'reminder', action: 'start_pump' }
@@ -56,6 +56,15 @@ describe('a tap on a notification', () => {
     await launchFromResponse(buildOpenResponse('bag_expiry'), { sessionDraft: buildStoppedDraft() })
 
     expect(screen.getByRole('heading', { name: 'Stash' })).toBeOnTheScreen()
+  })
+
+  it('opens Stash on the location of the bag that expires next', async () => {
+    const bags = [buildBag(), buildBag({ location: 'freezer', expiresAt: NOW_MS + DAY_MS })]
+    const app = await launchApp({ path: '/stash', log: { bags } })
+
+    await emitResponse(app, buildOpenResponse('bag_expiry'))
+
+    expect(screen.getByRole('radio', { name: /^Freezer/ })).toBeChecked()
   })
 
   it('opens a minimized timer', async () => {
