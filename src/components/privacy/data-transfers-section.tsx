@@ -15,7 +15,7 @@ const TRANSFERS: ListRowProps[] = [
     icon: Users,
     tone: 'accent',
     title: 'Partner sharing',
-    subtitle: 'Today’s total, your stash totals and days left go to Milkwell’s server. Never your history.',
+    subtitle: 'Today’s total, your stash totals and days left go to Milkwell’s server. Your history and notes never do.',
   },
   { icon: Eye, tone: 'deepFreezer', title: 'Viewing a partner', subtitle: 'Only the code you enter is sent.' },
   { icon: FileSpreadsheet, tone: 'fridge', title: 'Exports and backups', subtitle: 'Files go only where you send them.' },

@@ -22,7 +22,7 @@ export function LocalLogCard(): ReactNode {
       <IconTile icon={ShieldCheck} tone="success" size="large" />
       <Text role="heading" variant="heading" align="center">Your log stays on this phone</Text>
       <Text variant="bodySmall" color="textSecondary" align="center">
-        No account, no tracking and no cloud copy. If you lose this phone, only a backup that you saved brings your log back.
+        No account, no tracking and no cloud copy. Save a backup in case you lose your phone.
       </Text>
       {role === 'parent' && (
         <Button variant="secondary" size="small" label="Back up your log" onPress={() => router.navigate('/backup')} />
