@@ -1,6 +1,24 @@
+import { FREE_HISTORY_DAYS } from '@/domain/limits'
+import { createLog } from '@/domain/log/log'
+import { listSessionsInRange } from '@/domain/log/queries'
+import { addDays, getLocalDayKey } from '@/domain/time'
+
+import { createDemoLog } from './demo-log'
 import { createFlagScenarios } from './scenario'
 
 import type { Scenario } from './scenario'
+import type { Log } from '@/domain/log/log'
+
+/** Returns a log with one pump on the last day that the free version shows, and one on the first day that it hides. */
+function createHistoryLimitLog(nowMs: number): Log {
+  const demoLog = createDemoLog(nowMs, FREE_HISTORY_DAYS + 1)
+  const sessions = [FREE_HISTORY_DAYS, FREE_HISTORY_DAYS + 1].flatMap((dayNumber) => {
+    const day = addDays(getLocalDayKey(nowMs, 0), 1 - dayNumber)
+    const [session] = listSessionsInRange(demoLog.sessions, { firstDay: day, lastDay: day }, 0)
+    return session ? { ...session, note: `Pumped on day ${dayNumber}` } : []
+  })
+  return createLog({ sessions })
+}
 
 export const PREMIUM_SCENARIOS: Record<string, Scenario> = {
   ...createFlagScenarios([
@@ -16,6 +34,7 @@ export const PREMIUM_SCENARIOS: Record<string, Scenario> = {
     'unlock-cancelled',
     'unlock-failed',
   ]),
+  'day-31': ({ nowMs, updateLog }) => updateLog(() => createHistoryLimitLog(nowMs)),
   'restorable-purchase': ({ flags }) => {
     flags.setFlag('premium-purchased')
     flags.setFlag('store-signed-out')
