@@ -1,5 +1,4 @@
 import cors from '@fastify/cors'
-import helmet from '@fastify/helmet'
 import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import Fastify from 'fastify'
@@ -13,7 +12,6 @@ import { healthRoutes } from './routes/health-routes.js'
 import { shareRoutes } from './routes/share-routes.js'
 
 import type { Config } from './config.js'
-import type { FastifyHelmetOptions } from '@fastify/helmet'
 import type { FastifyInstance } from 'fastify'
 import type { DestinationStream } from 'pino'
 
@@ -23,16 +21,11 @@ const SOCKET_TIMEOUT_MS = 15_000
 const RATE_LIMIT_WINDOW_MS = 60_000
 const RATE_LIMIT_ADDRESS_COUNT = 100_000
 
-// The server sends only JSON, so the headers that govern HTML documents are off.
-const HELMET_OPTIONS: FastifyHelmetOptions = {
-  contentSecurityPolicy: false,
-  crossOriginOpenerPolicy: false,
-  originAgentCluster: false,
-  referrerPolicy: false,
-  xDnsPrefetchControl: false,
-  xDownloadOptions: false,
-  xPermittedCrossDomainPolicies: false,
-  xXssProtection: false,
+// The security headers that apply to JSON. @fastify/helmet would rebuild its middleware on every request.
+const RESPONSE_HEADERS = {
+  'cache-control': 'no-store',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
 }
 
 /** Builds the app for the server, the tests and the OpenAPI generator. It connects to PostgreSQL on the first query. */
@@ -47,7 +40,7 @@ export async function buildApp(config: Config, logStream?: DestinationStream): P
     frameworkErrors: handleError,
   })
   app.setValidatorCompiler(validatorCompiler)
-  // The compiler checks each response against its schema, so none is validated again at run time.
+  // TypeScript checks each response against its schema, so none is validated again at run time.
   app.setSerializerCompiler(() => JSON.stringify)
   app.setErrorHandler(handleError)
 
@@ -55,7 +48,10 @@ export async function buildApp(config: Config, logStream?: DestinationStream): P
   app.addHook('onClose', database.closePool)
   registerPurgeJob(app, database)
 
-  await app.register(helmet, HELMET_OPTIONS)
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(RESPONSE_HEADERS)
+    done()
+  })
   if (config.CORS_ORIGINS.length > 0) {
     await app.register(cors, { origin: config.CORS_ORIGINS, methods: ['GET', 'PUT', 'DELETE'], exposedHeaders: 'Retry-After' })
   }

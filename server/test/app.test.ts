@@ -20,6 +20,17 @@ describe('route GET /health', () => {
   })
 })
 
+describe('security headers', () => {
+  it('are sent with a response', async () => {
+    const server = await createTestServer()
+
+    expect((await server.getHealth()).headers).toMatchObject({
+      'strict-transport-security': 'max-age=31536000',
+      'x-content-type-options': 'nosniff',
+    })
+  })
+})
+
 describe('rate limit', () => {
   it.each(['putSnapshot', 'getSnapshot', 'deleteSnapshot', 'getHealth'])('answers %s with 429 and Retry-After', async (operation) => {
     const server = await createTestServer({ RATE_LIMIT_MAX: '1' })

@@ -40,7 +40,7 @@ describe('server process', () => {
     await lock.waitForBlockedQuery()
 
     child.kill('SIGTERM')
-    await waitUntil(() => getOutput().includes('shutting down'))
+    await waitUntil(() => fetch(`${serverUrl}/health`).then(response => !response.ok, () => true))
     await lock.releaseLock()
 
     expect((await responsePromise).status).toBe(204)

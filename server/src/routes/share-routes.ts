@@ -45,7 +45,6 @@ export const shareRoutes: FastifyPluginAsyncZod<{ database: Database }> = async 
       },
     },
   }, async ({ params }, reply) => {
-    reply.header('cache-control', 'no-store')
     const snapshot = await findSnapshot(database, params.code)
     return snapshot ?? sendError(reply, 404, 'The code is unknown or revoked')
   })
