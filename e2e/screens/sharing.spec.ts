@@ -4,7 +4,7 @@ const SWITCH_NAME = /^Share with a partner/
 const UNKNOWN_CODE = '0000-0000-0000'
 
 const STATES = [
-  { name: 'sharing-free', scenarios: 'demo,server-in-memory', path: '/sharing', text: 'Premium' },
+  { name: 'sharing-free', scenarios: 'demo,server-in-memory', path: '/sharing', text: 'Unlock with Premium' },
   { name: 'sharing-unavailable', scenarios: 'demo,server-unconfigured', path: '/sharing', text: 'Sharing is unavailable' },
   { name: 'partner-offline', scenarios: 'partner,server-offline', text: /^You’re offline/ },
   { name: 'partner-stale', scenarios: 'partner-stale,oz', text: /^Out of date/ },

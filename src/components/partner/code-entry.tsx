@@ -60,8 +60,8 @@ export function CodeEntry({ isCancellable, onClose }: CodeEntryProps): ReactNode
         />
       </Section>
       <SharingIntro
-        title="Enter your partner’s code"
-        message="They’ll find it in Milkwell under Settings, then Partner sharing. You’ll see today’s total and the stash."
+        title="Ask your partner for the code"
+        message="It’s in Milkwell on their phone, under Settings, then Partner sharing."
       />
     </PartnerScreen>
   )

@@ -10,7 +10,7 @@ import type { Snapshot } from '@/domain/sharing/snapshot'
 import type { PartnerRefresh } from '@/hooks/use-partner-refresh'
 import type { ReactNode } from 'react'
 
-const STALE_MESSAGE = 'Out of date. Some of this milk may be used or expired.'
+const STALE_MESSAGE = 'Out of date. Some milk may be used or expired.'
 
 export function SnapshotBanners({ snapshot, refresh }: { snapshot: Snapshot, refresh: PartnerRefresh }): ReactNode {
   const formatter = useFormatter()

@@ -60,7 +60,7 @@ function DaysLeftCard({ snapshot }: { snapshot: Snapshot }): ReactNode {
           <Text variant="bodySmall" color="textSecondary">Days left appear once your partner sets a daily need.</Text>
         )}
       </View>
-      <StashBar volumeMlByLocation={snapshot.stash} />
+      <StashBar volumeMlByLocation={snapshot.stash} hasLegend={false} />
     </Card>
   )
 }

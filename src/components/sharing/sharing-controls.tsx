@@ -28,8 +28,8 @@ export function SharingControls(): ReactNode {
       <SharingSwitch onSwitchOff={() => setOpenSheet('stop')} />
       {code === null && (
         <SharingIntro
-          title="Keep your partner in the loop"
-          message="Switch sharing on to get a code. Your partner enters it in Milkwell on their own phone, for free."
+          title="One code, no account"
+          message="Your partner enters your code in Milkwell on their own phone. Viewing is free."
         />
       )}
       {code !== null && !isUnauthorized && <ShareCodeCard code={code} />}
@@ -41,10 +41,11 @@ export function SharingControls(): ReactNode {
               icon={RefreshCw}
               title="Regenerate code"
               subtitle="The old code stops working"
+              trailing={false}
               onPress={() => setOpenSheet('regenerate')}
             />
           )}
-          <ListRow icon={X} tone="danger" title="Stop sharing" onPress={() => setOpenSheet('stop')} />
+          <ListRow icon={X} tone="danger" title="Stop sharing" trailing={false} onPress={() => setOpenSheet('stop')} />
         </ListGroup>
       )}
       {openSheet === 'regenerate' && (

@@ -1,11 +1,9 @@
 import Users from 'lucide-react-native/icons/users'
 
-import { Badge } from '@/components/ui/badge'
 import { ListGroup } from '@/components/ui/list-group'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { formatSnapshotAge } from '@/domain/sharing/snapshot'
 import { useNowMs } from '@/hooks/use-clock'
-import { useEntitlement } from '@/hooks/use-device'
 import { useSharingStatus, useStartSharing } from '@/hooks/use-sharing'
 
 import type { SharingStatus } from '@/hooks/use-sharing'
@@ -31,7 +29,6 @@ export function SharingSwitch({ onSwitchOff }: { onSwitchOff: () => void }): Rea
   const nowMs = useNowMs()
   const status = useSharingStatus()
   const startSharing = useStartSharing()
-  const isEntitled = useEntitlement('sharing')
   const isOn = status.code !== null
 
   return (
@@ -40,7 +37,6 @@ export function SharingSwitch({ onSwitchOff }: { onSwitchOff: () => void }): Rea
         icon={Users}
         tone="accent"
         title="Share with a partner"
-        titleAccessory={!isOn && !isEntitled && <Badge tone="accent" label="Premium" />}
         subtitle={describeStatus(status, nowMs)}
         isOn={isOn}
         onChange={isOn ? onSwitchOff : startSharing}
