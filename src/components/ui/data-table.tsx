@@ -49,7 +49,8 @@ export function DataTable({ label, columns, rows }: DataTableProps): ReactNode {
         color={isHeader ? 'textSecondary' : 'text'}
         align={isNumeric ? 'right' : undefined}
         isTabular={isNumeric}
-        numberOfLines={isTruncated ? 1 : undefined}
+        numberOfLines={isHeader || isNumeric || isTruncated ? 1 : undefined}
+        adjustsFontSizeToFit={isHeader || isNumeric}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={[{ flex }, !isNumeric && columns[index - 1]?.isNumeric && styles.afterNumeric]}
       >
