@@ -43,10 +43,12 @@ export function allocateDraws(orderedBags: readonly Pick<Bag, 'id' | 'remainingM
 /** Thaws a bag that was frozen at `fedAt`. Moves dated later are dropped, so the 24 hours count from the feed. */
 function thawBagForFeed(bag: Bag, fedAt: number): Bag {
   const previousLocations = bag.previousLocations.filter(({ movedAt }) => movedAt <= fedAt)
-  const location = bag.previousLocations[previousLocations.length]?.location ?? bag.location
-  if (location === 'fridge') {
+  const locationsSinceFeed = [...bag.previousLocations.slice(previousLocations.length), bag].map(({ location }) => location)
+  if (locationsSinceFeed[0] === 'fridge') {
     return bag
   }
+  // The freezer's shorter limit still applies, so that dropping a move never extends the expiry.
+  const location = locationsSinceFeed.includes('freezer') ? 'freezer' : 'deep_freezer'
   const locationSince = previousLocations.at(-1)?.movedAt ?? bag.pumpedAt
   const thaw = moveBag({ ...bag, location, locationSince, previousLocations, thawedAt: null }, 'fridge', fedAt)
   return thaw.ok ? thaw.value : bag

@@ -111,6 +111,15 @@ describe('a feed from a frozen bag', () => {
     expect(log.bags[0].expiresAt).toBe(NOW_MS - expectedThawAgeHours * HOUR_MS + DAY_MS)
   })
 
+  it('keeps the limit of a move to the freezer that is dated after the feed', () => {
+    const deepFrozenBag = buildBag({ location: 'deep_freezer', pumpedAt: Date.parse('2026-07-14T18:00-04:00') })
+    const bag = unwrapResult(moveBag(deepFrozenBag, 'freezer', NOW_MS))
+
+    const log = addFeed(createLog({ bags: [bag] }), { fedAt: NOW_MS - HOUR_MS })
+
+    expect(log.bags).toMatchObject([{ location: 'fridge', expiresAt: Date.parse('2027-01-14T18:00-05:00') }])
+  })
+
   it('does not thaw a bag that was frozen after the feed', () => {
     const bag = unwrapResult(moveBag(buildBag({ pumpedAt: NOW_MS - DAY_MS }), 'freezer', NOW_MS - HOUR_MS))
 
