@@ -8,13 +8,15 @@ import { Section } from '@/components/ui/section'
 import { Text } from '@/components/ui/text'
 import { computeDrawnMl } from '@/domain/pitcher/pitcher-draws'
 import { compareByPumpedAt } from '@/domain/records/bag'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import type { Pitcher } from '@/domain/records/pitcher'
 import type { ReactNode } from 'react'
 
 export function PitcherEntryList({ pitcher }: { pitcher: Pitcher }): ReactNode {
-  const { formatCount, formatDateTime, formatVolume } = useFormatter()
+  const { formatCount, formatDateTime, formatRelativeDate, formatTime, formatVolume } = useFormatter()
+  const isCompact = useCompactLayout()
   const entries = [...pitcher.entries].sort(compareByPumpedAt).reverse()
   const drawnMl = computeDrawnMl(pitcher)
 
@@ -26,7 +28,8 @@ export function PitcherEntryList({ pitcher }: { pitcher: Pitcher }): ReactNode {
             key={entry.id}
             icon={Droplet}
             tone="fridge"
-            title={formatDateTime(entry.pumpedAt)}
+            title={isCompact ? formatRelativeDate(entry.pumpedAt) : formatDateTime(entry.pumpedAt)}
+            subtitle={isCompact ? formatTime(entry.pumpedAt) : undefined}
             trailing={<Text weight="semibold">{formatVolume(entry.volumeMl)}</Text>}
             onPress={() => router.navigate({ pathname: '/session', params: { sessionId: entry.sessionId } })}
           />
