@@ -16,7 +16,16 @@ const config: ExpoConfig = {
   icon: './src/assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Sets the signing team of the app and of the widget extension.
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [{
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+        // CA92.1 covers the app's own defaults (alarm ids), and 1C8F.1 the app group's (Control Center requests).
+        NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+      }],
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -1,10 +1,8 @@
-import { CodeGenerator, IOSConfig, withEntitlementsPlist, withMainActivity, withPlugins } from 'expo/config-plugins'
+import { CodeGenerator, withEntitlementsPlist, withMainActivity, withPlugins } from 'expo/config-plugins'
 
 import type { ExpoConfig } from 'expo/config'
 
 const APP_GROUP = 'group.app.milkwell'
-// Apple's reason code for user defaults that only the members of an app group can read.
-const APP_GROUP_DEFAULTS_REASON = '1C8F.1'
 
 /** Throws if `mainActivitySource` has no `super.onCreate` call, since a replayed link would then start a timer. */
 export function addReplayGuard(mainActivitySource: string): string {
@@ -32,17 +30,7 @@ function withAppGroup(config: ExpoConfig): ExpoConfig {
   })
 }
 
-function withAppGroupPrivacyReason(config: ExpoConfig): ExpoConfig {
-  const privacyManifests = IOSConfig.PrivacyInfo.mergePrivacyInfo(config.ios?.privacyManifests ?? {}, {
-    NSPrivacyAccessedAPITypes: [{
-      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-      NSPrivacyAccessedAPITypeReasons: [APP_GROUP_DEFAULTS_REASON],
-    }],
-  })
-  return { ...config, ios: { ...config.ios, privacyManifests } }
-}
-
 /** Wires in what modules/shortcuts cannot declare itself, and the iOS extension in targets/widget. */
 export default function withShortcuts(config: ExpoConfig): ExpoConfig {
-  return withPlugins(config, [withReplayGuard, withAppGroup, withAppGroupPrivacyReason, '@bacons/apple-targets'])
+  return withPlugins(config, [withReplayGuard, withAppGroup, '@bacons/apple-targets'])
 }

@@ -33,6 +33,7 @@ export const EXPECTED_CONTENT: Record<string, string[]> = {
   ],
   'ios/Milkwell/Info.plist': ['<key>NSAlarmKitUsageDescription</key>'],
   'ios/Milkwell/Milkwell.entitlements': ['<key>com.apple.developer.usernotifications.time-sensitive</key>'],
+  'ios/Milkwell/PrivacyInfo.xcprivacy': ['CA92.1'],
   'modules/alarm/ios/AlarmModule.swift': ['Name("MilkwellAlarm")'],
   'modules/alarm/ios/AlarmStartPumpIntent.swift': ['"milkwell://pump/start"'],
   'modules/alarm/ios/MilkwellAlarm.podspec': [`weak_frameworks = 'AlarmKit'`],
