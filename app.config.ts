@@ -45,6 +45,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    // An app built with the iOS 27 SDK crashes at launch unless it adopts the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-local-authentication', { faceIDPermission: 'Milkwell uses Face ID to unlock your log.' }],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: ACCENT_COLOR }],
     // The plugin's backup rules would leave the log out of phone-to-phone transfers.
