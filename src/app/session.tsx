@@ -1,11 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 
 import { SessionEditor } from '@/components/pump/session-editor'
-import { Button } from '@/components/ui/button'
-import { EmptyState } from '@/components/ui/empty-state'
-import { Screen } from '@/components/ui/screen'
+import { MissingRecordScreen } from '@/components/ui/missing-record-screen'
 import { findSession } from '@/domain/log/queries'
-import { closeScreen } from '@/hooks/navigation'
 import { useLog } from '@/hooks/use-log'
 import { useRetainedValue } from '@/hooks/use-retained-value'
 
@@ -20,10 +17,11 @@ export default function SessionRoute(): ReactNode {
     return <SessionEditor key={session.id} session={session} />
   }
   return (
-    <Screen title="Edit pump" navigation="close">
-      <EmptyState container="bottle" title="This pump is no longer in your log" message="It may have been deleted.">
-        <Button label="Go back" onPress={closeScreen} />
-      </EmptyState>
-    </Screen>
+    <MissingRecordScreen
+      screenTitle="Edit pump"
+      container="bottle"
+      title="This pump is no longer in your log"
+      message="It may have been deleted."
+    />
   )
 }
