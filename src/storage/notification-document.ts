@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import { bagAlertSchema } from '@/domain/notifications/bag-alerts'
+
 import { defineObjectDocument } from './document'
 
 const notificationHistorySchema = z.object({
@@ -7,10 +9,12 @@ const notificationHistorySchema = z.object({
   hasRequestedPermission: z.boolean(),
   /** The latest notifications whose response was handled, oldest first. */
   handledIds: z.array(z.string()),
+  scheduledBagAlerts: z.array(bagAlertSchema).default([]),
 })
+export type NotificationHistory = z.infer<typeof notificationHistorySchema>
 
-export const notificationDocument = defineObjectDocument<z.infer<typeof notificationHistorySchema>>(
+export const notificationDocument = defineObjectDocument<NotificationHistory>(
   'notifications',
   notificationHistorySchema,
-  { hasRequestedPermission: false, handledIds: [] },
+  { hasRequestedPermission: false, handledIds: [], scheduledBagAlerts: [] },
 )

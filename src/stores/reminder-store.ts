@@ -8,10 +8,12 @@ import { createDocumentStore } from './document-store'
 import { createReminderActions } from './reminder-actions'
 
 import type { CoreStores } from './core-stores'
+import type { DocumentStore } from './document-store'
 import type { ReminderActions } from './reminder-actions'
 import type { Log } from '@/domain/log/log'
 import type { PermissionName, PermissionState } from '@/domain/notifications/permission-state'
 import type { Services } from '@/services/services'
+import type { NotificationHistory } from '@/storage/notification-document'
 import type { StoreApi } from 'zustand/vanilla'
 
 export const TEST_REMINDER_DELAY_SECONDS = 5
@@ -25,6 +27,7 @@ interface ReminderState {
 }
 
 export interface ReminderStore extends StoreApi<ReminderState>, ReminderActions {
+  historyStore: DocumentStore<NotificationHistory>
   refreshPermissions: () => Promise<void>
   /** Shows the system's prompt if it is still available, and otherwise opens system settings. */
   obtainPermission: (name: PermissionName) => Promise<void>
@@ -86,6 +89,7 @@ export function createReminderStore(core: CoreStores, { notifier }: Pick<Service
   return {
     ...store,
     ...createReminderActions(core),
+    historyStore,
     refreshPermissions,
     obtainPermission,
     sendTestReminder: () => store.setState({ testDueAt: clockStore.refreshClock() + TEST_REMINDER_DELAY_SECONDS * SECOND_MS }),

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
+import { listPastExpiryAlerts, listScheduledBagAlerts } from '@/domain/notifications/expiry-alerts'
 import { planNotifications } from '@/domain/notifications/plan-notifications'
 import { planOngoingNotification } from '@/domain/notifications/timer-notifications'
 import { createNotificationScheduler } from '@/stores/notification-scheduler'
@@ -9,6 +10,7 @@ import { combineSubscriptions, subscribeToForeground } from './subscription'
 import type { Unsubscribe } from './subscription'
 import type { PermissionState } from '@/domain/notifications/permission-state'
 import type { Services } from '@/services/services'
+import type { NotificationScheduler } from '@/stores/notification-scheduler'
 import type { Stores } from '@/stores/stores'
 
 /** Returns the state on which the plan depends. A draft's typed fields and the clock are not part of it. */
@@ -20,6 +22,29 @@ function listPlanInputs({ deviceStore, logStore, reminderStore }: Stores): unkno
   return [reminder, sessions, bags, pitcher, settings, permissionState, testDueAt, isPremium, ...timerInputs]
 }
 
+async function updateSchedule(stores: Stores, scheduler: NotificationScheduler, permissionState: PermissionState): Promise<void> {
+  const { deviceStore, logStore, reminderStore } = stores
+  const { log } = logStore.getState()
+  const context = {
+    nowMs: Date.now(),
+    isPremium: deviceStore.getState().isPremium,
+    permissionState,
+    testDueAt: reminderStore.getState().testDueAt,
+    scheduledBagAlerts: reminderStore.historyStore.getState().scheduledBagAlerts,
+  }
+  const pastAlerts = listPastExpiryAlerts(log, context)
+  const notifications = [...pastAlerts, ...planNotifications(log, context)]
+  const isApplied = await scheduler.applyPlan(notifications)
+  reminderStore.setState({ hasSchedulingFailed: !isApplied })
+
+  // An alert that may not arrive is not stored, so that the later bags of its day still get one.
+  const isDeliverable = isApplied && permissionState.notifications === 'granted'
+  const scheduledBagAlerts = listScheduledBagAlerts(log, context, isDeliverable ? notifications : pastAlerts)
+  if (JSON.stringify(scheduledBagAlerts) !== JSON.stringify(context.scheduledBagAlerts)) {
+    reminderStore.historyStore.updateDocument({ scheduledBagAlerts })
+  }
+}
+
 /** Applies the whole plan at launch and on foreground, and its changed entries when its inputs change. */
 export function startNotificationSubscriber(stores: Stores, { appLifecycle, notifier }: Services): Unsubscribe {
   const { deviceStore, logStore, reminderStore } = stores
@@ -29,7 +54,7 @@ export function startNotificationSubscriber(stores: Stores, { appLifecycle, noti
   let pendingSync = Promise.resolve()
 
   async function syncNotifications(): Promise<void> {
-    const { permissionState, testDueAt } = reminderStore.getState()
+    const { permissionState } = reminderStore.getState()
     if (!permissionState) {
       return
     }
@@ -38,11 +63,8 @@ export function startNotificationSubscriber(stores: Stores, { appLifecycle, noti
       scheduler.clearCache()
       appliedPermissionState = permissionState
     }
-    const { log } = logStore.getState()
-    const nowMs = Date.now()
-    const plan = planNotifications(log, { nowMs, isPremium: deviceStore.getState().isPremium, permissionState, testDueAt })
-    reminderStore.setState({ hasSchedulingFailed: !await scheduler.applyPlan(plan) })
-    await notifier.setOngoingNotification(planOngoingNotification(log.sessionDraft, nowMs))
+    await updateSchedule(stores, scheduler, permissionState)
+    await notifier.setOngoingNotification(planOngoingNotification(logStore.getState().log.sessionDraft, Date.now()))
   }
 
   function handleStateChange(): void {

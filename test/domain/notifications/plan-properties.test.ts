@@ -53,6 +53,10 @@ describe('every plan', () => {
     assertPlanProperty(({ plan }) => expect(plan.length).toBeLessThanOrEqual(64))
   })
 
+  it('leaves 6 of the 64 entries to the timer', () => {
+    assertPlanProperty(({ plan }) => expect(plan.filter(({ kind }) => kind !== 'timer').length).toBeLessThanOrEqual(64 - 6))
+  })
+
   it('has no duplicate id', () => {
     assertPlanProperty(({ plan }) => expect(new Set(plan.map(({ id }) => id)).size).toBe(plan.length))
   })
