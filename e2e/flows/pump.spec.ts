@@ -35,7 +35,7 @@ test('acceptance check 3: a forgotten timer is saved with the chosen end', async
   await app.pressButton('Discard changes')
   await app.pressButton(/^Last pump/)
 
-  await expect(app.getText(/^2:40 PM – 3:05 PM/)).toBeVisible()
+  await expect(app.getText(/^2:40\sPM – 3:05\sPM/)).toBeVisible()
 })
 
 test('a double tap on Stop does not save the pump', async ({ app, page }) => {

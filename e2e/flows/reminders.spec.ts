@@ -6,7 +6,7 @@ test('acceptance check 1: a fresh install has zero totals, no daily need and no 
   await app.pressButton('Continue')
   await app.pressButton('I understand')
 
-  await expect(app.getText('0.0 oz')).toBeVisible()
+  await expect(app.getText('0 oz')).toBeVisible()
   await expect(app.getText('Set daily need')).toBeVisible()
   await expect(app.getText('Reminders are off')).toBeVisible()
 })

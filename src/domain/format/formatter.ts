@@ -15,14 +15,14 @@ interface NumberFormatter {
   formatNumber: (value: number, fractionDigits?: number) => string
   /** "1 bag", "1,200 bags" */
   formatCount: (count: number, singularNoun: string) => string
-  /** "2,380" */
+  /** "2,380" or "4.0"; zero is "0" in both units */
   formatVolumeValue: (volumeMl: number) => string
   /** "2,380 ml", with a no-break space */
   formatVolume: (volumeMl: number) => string
 }
 
 interface DateFormatter {
-  /** "2:27 PM", in the phone's time zone unless a record's offset is given */
+  /** "2:27 PM", with a no-break space, in the phone's time zone unless a record's offset is given */
   formatTime: (instantMs: number, utcOffsetMinutes?: number) => string
   /** "6 AM" or "06:00" */
   formatHour: (hour: number) => string
@@ -62,7 +62,7 @@ function createNumberFormatter(locale: Locale, unit: Unit): NumberFormatter {
   }
 
   function formatVolumeValue(volumeMl: number): string {
-    return formatNumber(convertFromMl(volumeMl, unit), DISPLAY_FRACTION_DIGITS[unit])
+    return formatNumber(convertFromMl(volumeMl, unit), volumeMl === 0 ? 0 : DISPLAY_FRACTION_DIGITS[unit])
   }
 
   return {
@@ -80,7 +80,7 @@ function createDateFormatter({ uses24HourClock, isDayBeforeMonth }: Locale, cale
 
   function formatTime(instantMs: number, utcOffsetMinutes = getUtcOffsetMinutes(instantMs)): string {
     const clock = new Date(instantMs + utcOffsetMinutes * MINUTE_MS)
-    return formatClock(clock.getUTCHours(), clock.getUTCMinutes(), 'h:mm A')
+    return formatClock(clock.getUTCHours(), clock.getUTCMinutes(), 'h:mm\u00A0A')
   }
 
   function formatDate(date: DateValue): string {
@@ -103,7 +103,7 @@ function createDateFormatter({ uses24HourClock, isDayBeforeMonth }: Locale, cale
 
   return {
     formatTime,
-    formatHour: hour => formatClock(hour, 0, 'h A'),
+    formatHour: hour => formatClock(hour, 0, 'h\u00A0A'),
     formatDate,
     formatWeekdayDate,
     formatLongDate: date => dayjs(date).format(isDayBeforeMonth ? 'dddd, D MMMM' : 'dddd, MMMM D'),

@@ -9,6 +9,7 @@ describe('createFormatter', () => {
   it.each([
     [US_LOCALE, 'ml', 2380.4, '2,380'],
     [US_LOCALE, 'oz', 118, '4.0'],
+    [US_LOCALE, 'oz', 0, '0'],
     [GERMAN_LOCALE, 'ml', 1_234_567, '1.234.567'],
     [GERMAN_LOCALE, 'oz', 73.93, '2,5'],
   ] as const)('formats a volume with the region’s separators (%#)', (locale, unit, volumeMl, expected) => {
@@ -16,9 +17,9 @@ describe('createFormatter', () => {
   })
 
   it.each([
-    [US_LOCALE, NOW_MS, 'Today, 2:40 PM'],
-    [US_LOCALE, NOW_MS + DAY_MS, 'Tomorrow, 2:40 PM'],
-    [US_LOCALE, NOW_MS - 365 * DAY_MS, 'Wed, Jan 14, 2026, 2:40 PM'],
+    [US_LOCALE, NOW_MS, 'Today, 2:40\u00A0PM'],
+    [US_LOCALE, NOW_MS + DAY_MS, 'Tomorrow, 2:40\u00A0PM'],
+    [US_LOCALE, NOW_MS - 365 * DAY_MS, 'Wed, Jan 14, 2026, 2:40\u00A0PM'],
     [GERMAN_LOCALE, NOW_MS - 3 * DAY_MS, 'Mon, 11 Jan, 14:40'],
   ])('formats a date and time by the region’s conventions (%#)', (locale, instantMs, expected) => {
     expect(createFormatter(locale, 'ml', TODAY).formatDateTime(instantMs)).toBe(expected)
@@ -27,7 +28,7 @@ describe('createFormatter', () => {
   it('keeps a record’s clock time after travel', () => {
     setTimeZone('Asia/Tokyo')
 
-    expect(createFormatter(US_LOCALE, 'ml', TODAY).formatTime(NOW_MS, -300)).toBe('2:40 PM')
+    expect(createFormatter(US_LOCALE, 'ml', TODAY).formatTime(NOW_MS, -300)).toBe('2:40\u00A0PM')
   })
 })
 

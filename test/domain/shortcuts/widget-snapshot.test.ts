@@ -18,8 +18,8 @@ function getVisibleText(snapshot, instantMs: number) {
 
 describe('createWidgetSnapshot', () => {
   it.each([
-    ['ml', US_LOCALE, '200', 'Last pump 1:40 PM'],
-    ['oz', US_LOCALE, '6.8', 'Last pump 1:40 PM'],
+    ['ml', US_LOCALE, '200', 'Last pump 1:40\u00A0PM'],
+    ['oz', US_LOCALE, '6.8', 'Last pump 1:40\u00A0PM'],
     ['oz', GERMAN_LOCALE, '6,8', 'Last pump 13:40'],
   ])('formats the total in %s and the last pump in the locale (%#)', (unit, locale, value, caption) => {
     const sessions = [DAY_MS, 4 * HOUR_MS, HOUR_MS]
@@ -64,7 +64,7 @@ describe('createWidgetSnapshot', () => {
 
     const snapshot = buildSnapshot({ log: { sessions }, device: { isLockEnabled: true } })
 
-    expect(snapshot.entries[0]).toMatchObject({ title: 'Last pump', value: '1:40 PM', caption: 'Amounts hidden' })
+    expect(snapshot.entries[0]).toMatchObject({ title: 'Last pump', value: '1:40\u00A0PM', caption: 'Amounts hidden' })
   })
 
   it('links the free widget to the upgrade prompt', () => {
@@ -91,7 +91,7 @@ describe('widget timeline', () => {
   it('replaces the time of the last pump with its date after 24 hours', () => {
     const snapshot = buildSnapshot({ log: { sessions: [buildSession({ startedAt: NOW_MS })] } })
 
-    expect(getVisibleText(snapshot, NOW_MS + DAY_MS - 1).caption).toBe('Last pump 2:40 PM')
+    expect(getVisibleText(snapshot, NOW_MS + DAY_MS - 1).caption).toBe('Last pump 2:40\u00A0PM')
     expect(getVisibleText(snapshot, NOW_MS + DAY_MS).caption).toBe('Last pump Jan 14')
   })
 
