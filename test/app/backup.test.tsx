@@ -263,7 +263,7 @@ describe('automatic backup', () => {
     expect(screen.getByText(/There’s a backup from Jan 14/)).toBeOnTheScreen()
   })
 
-  it('gives way to the file picker when there is none', async () => {
+  it('falls back to the file picker when there is none', async () => {
     const app = await launchApp()
     app.services.keyValueStore.setValue('bags', '[{')
     await app.relaunchApp()

@@ -174,7 +174,7 @@ describe('export states', () => {
     expect(screen.getByText('Saved to the folder you chose.')).toBeOnTheScreen()
   })
 
-  it('withdraws the confirmation when an option changes', async () => {
+  it('clears the confirmation when an option changes', async () => {
     await launchExport()
     await pressButton('Save to a folder')
 

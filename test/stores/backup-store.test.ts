@@ -145,9 +145,9 @@ describe('restore', () => {
     const installation = createTestStores({ log: { sessions: [buildSession()] } })
     const restoreStore = await openBackup(installation, buildBackupText())
 
-    const restoration = restoreStore.confirmRestore()
+    const restorePromise = restoreStore.confirmRestore()
     installation.stores.logStore.commitChange(log => changeSessions(log, { added: [buildSession()] }))
-    await restoration
+    await restorePromise
 
     expect(await listStoredBackups(installation.services)).toContainEqual(expect.objectContaining({ recordCount: 2 }))
   })
@@ -162,9 +162,9 @@ describe('restore', () => {
     const installation = createTestStores({ log: { sessions: [buildSession()] } })
     const restoreStore = await openBackup(installation, buildBackupText())
 
-    const restoration = restoreStore.confirmRestore()
+    const restorePromise = restoreStore.confirmRestore()
     restoreStore.cancelRestore()
-    await restoration
+    await restorePromise
 
     expect(readStoredLog(installation.services.keyValueStore).sessions).toHaveLength(1)
   })

@@ -1,6 +1,6 @@
 import { createLog } from '@/domain/log/log'
 
-import { limitBagExpiry, limitPitcherExpiry } from './limit-expiry'
+import { clampBagExpiry, clampPitcherExpiry } from './clamp-expiry'
 
 import type { Backup } from './backup-format'
 import type { Log, RuleContext } from '@/domain/log/log'
@@ -22,8 +22,8 @@ export function restoreLog(currentLog: Log, backup: Backup, { nowMs, createId }:
   return createLog({
     sessions,
     feeds,
-    bags: bags.map(bag => limitBagExpiry(bag, nowMs)),
-    pitcher: pitcher && limitPitcherExpiry(pitcher, nowMs),
+    bags: bags.map(bag => clampBagExpiry(bag, nowMs)),
+    pitcher: pitcher && clampPitcherExpiry(pitcher, nowMs),
     dayTags,
     reminder,
     settings,

@@ -5,8 +5,8 @@ import { createSuccess } from '@/domain/result'
 import { computeStashTotals } from '@/domain/stash/stash-totals'
 
 import { countRecords } from './backup-format'
+import { clampBagExpiry, clampPitcherExpiry } from './clamp-expiry'
 import { createBackup } from './create-backup'
-import { limitBagExpiry, limitPitcherExpiry } from './limit-expiry'
 import { parseBackup } from './parse-backup'
 
 import type { Backup } from './backup-format'
@@ -63,17 +63,17 @@ export function* createRestorePreview(text: string, log: Log, nowMs: number): Jo
   const backup = parseResult.value
   const current = yield* scaleProgress(createBackup(log, nowMs), 0.6, 1)
 
-  const statedBags = backup.bags.filter(bag => !isArchivedBag(bag))
-  const statedPitcher = getOpenPitcher(backup.pitcher)
-  const bags = statedBags.map(bag => limitBagExpiry(bag, nowMs))
-  const pitcher = statedPitcher && limitPitcherExpiry(statedPitcher, nowMs)
+  const unclampedBags = backup.bags.filter(bag => !isArchivedBag(bag))
+  const unclampedPitcher = getOpenPitcher(backup.pitcher)
+  const bags = unclampedBags.map(bag => clampBagExpiry(bag, nowMs))
+  const pitcher = unclampedPitcher && clampPitcherExpiry(unclampedPitcher, nowMs)
 
   return createSuccess({
     backup,
     backupSummary: summarizeBackup(backup, computeStashTotals({ bags, pitcher }, nowMs)),
     currentSummary: summarizeBackup(current, computeStashTotals(log, nowMs)),
     removedRecordCount: countRemovedRecords(current, backup),
-    isExpiryShortened: pitcher?.expiresAt !== statedPitcher?.expiresAt
-      || bags.some((bag, index) => bag.expiresAt !== statedBags[index]?.expiresAt),
+    isExpiryShortened: pitcher?.expiresAt !== unclampedPitcher?.expiresAt
+      || bags.some((bag, index) => bag.expiresAt !== unclampedBags[index]?.expiresAt),
   })
 }

@@ -29,7 +29,7 @@ export function updateBags<Reason = never>(
   return createSuccess(changeBags(log, { removed: bags, added: updatedBags }))
 }
 
-/** A discarded bag keeps its `remainingMl`, as the record of how much was thrown away. */
+/** A discarded bag keeps its `remainingMl`, which records the discarded volume. */
 export function discardBags(log: Log, bagIds: readonly string[]): Result<Log, 'bag_not_found'> {
   return updateBags(bagIds.reduce(removeBagDraft, log), bagIds, bag => createSuccess({ ...bag, state: 'discarded' }))
 }

@@ -79,7 +79,7 @@ describe('restoreLog', () => {
       { pumpedAt: NOW_MS - 10 * DAY_MS, location: 'freezer', previousLocations: [{ location: 'fridge', movedAt: NOW_MS }] },
       NOW_MS - 6 * DAY_MS,
     ],
-  ])('limits the expiry of a bag with %s', (_case, fields, expectedExpiresAt) => {
+  ])('clamps the expiry of a bag with %s', (_case, fields, expectedExpiresAt) => {
     const text = buildBackupText({ bags: [buildBag({ ...fields, expiresAt: NEXT_YEAR_MS })] })
 
     expect(restoreText(text).bags).toMatchObject([{ expiresAt: expectedExpiresAt }])
@@ -89,7 +89,7 @@ describe('restoreLog', () => {
     expect(restoreText(buildBackupText({ bags: [buildBag({ expiresAt: NOW_MS })] })).bags).toMatchObject([{ expiresAt: NOW_MS }])
   })
 
-  it('limits the expiry of the pitcher by its oldest entry', () => {
+  it('clamps the expiry of the pitcher by its oldest entry', () => {
     const pitcher = { ...buildPitcher([{}, { pumpedAt: NOW_MS - 3 * DAY_MS }]), startedAt: NOW_MS, expiresAt: NEXT_YEAR_MS }
 
     expect(restoreText(buildBackupText({ pitcher })).pitcher).toMatchObject({ expiresAt: NOW_MS + DAY_MS })

@@ -121,7 +121,7 @@ describe('user text', () => {
     expect(exportFile({ sessions: [buildSession({ note: 'ok;=1+1' })] }).text).toContain(',"ok;=1+1",')
   })
 
-  it('gives back any note once the escape is removed', () => {
+  it('round-trips any note once the escape is removed', () => {
     fc.assert(fc.property(userTextArbitrary, (note) => {
       const [row] = exportRows({ sessions: [buildSession({ note })] })
 

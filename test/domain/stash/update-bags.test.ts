@@ -6,7 +6,7 @@ import { DAY_MS } from '@/domain/time'
 import { buildBag, NOW_MS, unwrapResult } from '@test/support/builders'
 
 describe('discardBags', () => {
-  it('archives an expired bag with the volume that was thrown away', () => {
+  it('archives an expired bag with its remainingMl', () => {
     const log = createLog({ bags: [buildBag({ id: 'bag', remainingMl: 70, pumpedAt: NOW_MS - 5 * DAY_MS })] })
 
     const nextLog = unwrapResult(discardBags(log, ['bag']))

@@ -9,8 +9,8 @@ function computeThawedLimit(pumpedAt: number, thawedAt: number): number {
 }
 
 /** Returns a bag from a file with no event after `nowMs`, and no later expiry than its history allows. */
-export function limitBagExpiry(bag: Bag, nowMs: number): Bag {
-  const datedBag: Bag = {
+export function clampBagExpiry(bag: Bag, nowMs: number): Bag {
+  const clampedBag: Bag = {
     ...bag,
     pumpedAt: Math.min(bag.pumpedAt, nowMs),
     locationSince: Math.min(bag.locationSince, nowMs),
@@ -18,12 +18,12 @@ export function limitBagExpiry(bag: Bag, nowMs: number): Bag {
     thawedAt: bag.thawedAt === null ? null : Math.min(bag.thawedAt, nowMs),
   }
   // A file can state `thawedAt` and omit the move that thawed the bag.
-  const thawedLimit = datedBag.thawedAt === null ? Infinity : computeThawedLimit(datedBag.pumpedAt, datedBag.thawedAt)
-  return { ...datedBag, expiresAt: Math.min(bag.expiresAt, computeExpiresAt(datedBag), thawedLimit) }
+  const thawedLimit = clampedBag.thawedAt === null ? Infinity : computeThawedLimit(clampedBag.pumpedAt, clampedBag.thawedAt)
+  return { ...clampedBag, expiresAt: Math.min(bag.expiresAt, computeExpiresAt(clampedBag), thawedLimit) }
 }
 
 /** Returns a pitcher from a file with no entry after `nowMs`, and no later expiry than its oldest entry allows. */
-export function limitPitcherExpiry(pitcher: Pitcher, nowMs: number): Pitcher {
+export function clampPitcherExpiry(pitcher: Pitcher, nowMs: number): Pitcher {
   const entries = pitcher.entries.map(entry => ({ ...entry, pumpedAt: Math.min(entry.pumpedAt, nowMs) }))
   const startedAt = entries.reduce((earliestMs, entry) => Math.min(earliestMs, entry.pumpedAt), pitcher.startedAt)
   return { ...pitcher, entries, startedAt, expiresAt: Math.min(pitcher.expiresAt, computeLocationLimit(startedAt, 'fridge')) }
