@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import { pickFile } from '../support/files'
 import { test } from '../support/fixtures'
+import { simulateSlowJobs } from '../support/slow-jobs'
 
 const BACKUP_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8')
 
@@ -23,6 +24,17 @@ test('restore on a new phone', async ({ app, page, checkScreen }) => {
   await checkScreen('restore-refused')
   await pickFile(page, 'Choose another file', BACKUP_TEXT)
   await checkScreen('restore-empty-log')
+})
+
+test('restore over a longer log', async ({ app, page, checkScreen }) => {
+  await app.openApp('two-years', '/backup')
+  await pickFile(page, 'Choose a backup file', BACKUP_TEXT)
+  await page.getByRole('table').waitFor()
+  await checkScreen('restore-removes-records')
+  await simulateSlowJobs(page)
+  await app.pressButton('Replace all my data')
+  await page.getByRole('progressbar', { name: 'Restoring your log' }).waitFor()
+  await checkScreen('restore-progress')
 })
 
 test('unreadable data', async ({ app, checkScreen }) => {

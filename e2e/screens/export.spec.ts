@@ -1,6 +1,17 @@
 import { test } from '../support/fixtures'
 import { simulateSlowJobs } from '../support/slow-jobs'
 
+import type { AppDriver } from '../support/app'
+import type { Page } from '@playwright/test'
+
+async function startSlowExport(app: AppDriver, page: Page) {
+  await app.openApp('two-years', '/export')
+  await page.getByRole('table').waitFor()
+  await simulateSlowJobs(page)
+  await app.pressButton('Share CSV')
+  await page.getByRole('progressbar', { name: 'Preparing your file' }).waitFor()
+}
+
 test('export', async ({ app, checkScreen }) => {
   await app.openApp('demo', '/export')
   await checkScreen('export')
@@ -28,12 +39,15 @@ test('export of an empty log', async ({ app, checkScreen }) => {
 })
 
 test('export in progress', async ({ app, page, checkScreen }) => {
-  await app.openApp('two-years', '/export')
-  await page.getByRole('table').waitFor()
-  await simulateSlowJobs(page)
-  await app.pressButton('Share CSV')
-  await page.getByRole('progressbar', { name: 'Preparing your file' }).waitFor()
+  await startSlowExport(app, page)
   await checkScreen('export-progress')
+})
+
+test('cancelled export', async ({ app, page, checkScreen }) => {
+  await startSlowExport(app, page)
+  await app.pressButton('Cancel')
+  await app.getText('Cancelled. No file was made.').waitFor()
+  await checkScreen('export-cancelled')
 })
 
 for (const scenario of ['disk-full', 'no-share-sheet']) {

@@ -20,12 +20,12 @@ const styles = StyleSheet.create({
   labels: { flex: 1 },
 })
 
-/** Heads a card that describes a file. */
+/** Heads a card that describes a file. The compact layout omits the icon, so that a file name fits on one line. */
 export function FileHeading({ icon, tone, title, subtitle }: FileHeadingProps): ReactNode {
   const isCompact = useCompactLayout()
   return (
     <Row>
-      <IconTile icon={icon} tone={tone} />
+      {!isCompact && <IconTile icon={icon} tone={tone} />}
       <View style={styles.labels}>
         <Text variant={isCompact ? 'bodySmall' : 'body'} weight="medium">{title}</Text>
         <Text variant={isCompact ? 'caption' : 'bodySmall'} color="textSecondary">{subtitle}</Text>
