@@ -87,3 +87,32 @@ test('the freezer half of 500 bags moves to the deep freezer at once', async ({ 
 
   await expect(app.getText('500 bags · oldest first')).toBeVisible()
 })
+
+for (const tabName of ['Fridge', 'Freezer']) {
+  test(`the first bag of the ${tabName} tab is visible at 320×568 without scrolling`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 })
+    await app.openApp('demo', '/stash')
+
+    await app.pressControl('radio', tabName)
+
+    await expect(page.getByRole('button', { name: /^\d+\sml(?! · Pitcher)/ }).first()).toBeInViewport({ ratio: 0.8 })
+  })
+}
+
+for (const [reducedMotion, expectedCount] of [['no-preference', 1], ['reduce', 0]] as const) {
+  test(`discarding a bag starts ${expectedCount} row animations with reducedMotion ${reducedMotion}`, async ({ app, page }) => {
+    await page.emulateMedia({ reducedMotion })
+    await app.openApp('empty,fridge-bags', '/stash')
+    await app.pressButton(/^120\sml/)
+    const animatedTexts = await page.evaluateHandle(() => {
+      const texts: string[] = []
+      document.addEventListener('animationstart', ({ target }) => texts.push((target as Element).textContent), { capture: true })
+      return texts
+    })
+
+    await app.pressButton('Discard')
+
+    await expect(page.getByText(/^120\sml$/)).toHaveCount(0)
+    await expect.poll(async () => (await animatedTexts.jsonValue()).filter(text => /^120\smlTue/.test(text))).toHaveLength(expectedCount)
+  })
+}

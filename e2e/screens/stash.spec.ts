@@ -49,6 +49,7 @@ test('thawed bag', async ({ app, checkScreen }) => {
   await app.openApp('empty,oz,daily-need,fridge-bags,thawed-bag,expired-bags', '/stash')
   await checkScreen('stash-thawed-oz')
   await app.pressButton(/^4\.0\soz/)
+  await checkScreen('bag-actions-long-label')
   await app.pressButton('Move')
   await checkScreen('move-refused')
 })

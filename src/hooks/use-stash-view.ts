@@ -12,6 +12,8 @@ import type { BagSelection } from './use-bag-selection'
 import type { Bag } from '@/domain/records/bag'
 import type { StashTab, TabContent } from '@/domain/stash/stash-list'
 
+type StashSheetName = 'bag' | 'move' | 'discard'
+
 export interface StashView extends TabContent {
   tab: StashTab
   /** True if no tab holds anything. */
@@ -19,21 +21,36 @@ export interface StashView extends TabContent {
   expiredContent: TabContent
   /** Null outside selection mode. */
   selection: BagSelection | null
+  sheetName: StashSheetName | null
+  /** The bags that the open sheet acts on. */
+  sheetBags: Bag[]
   showTab: (tab: StashTab) => void
   startSelection: (selectedBags: readonly Bag[]) => void
   endSelection: () => void
+  openSheet: (name: StashSheetName, sheetBags: readonly Bag[]) => void
+  closeSheet: () => void
 }
 
-/** The Stash screen's current tab, its content and its selection. The tab is a route parameter, so that a link can set it. */
+/** The tab is a route parameter, so that a link can set it. Its default is the first non-null `initialTab`. */
+function useStashTab(initialTab: StashTab | null): StashTab {
+  const params = useLocalSearchParams()
+  const [defaultTab, setDefaultTab] = useState(initialTab)
+  if (defaultTab === null && initialTab !== null) {
+    setDefaultTab(initialTab)
+  }
+  return stashTabSchema.safeParse(params.tab).data ?? defaultTab ?? 'fridge'
+}
+
+/** The Stash screen's current tab, its content, its selection and its open sheet. */
 export function useStashView(): StashView {
   const bags = useLog(log => log.bags)
   const pitcher = useLog(log => log.pitcher)
   const nowMs = useNowMs()
   const stash = { bags, pitcher }
-  const params = useLocalSearchParams()
-  const [initialTab] = useState(() => findInitialTab(stash, nowMs))
-  const tab = stashTabSchema.safeParse(params.tab).data ?? initialTab
+  const isStashEmpty = countContainers(stash) === 0
+  const tab = useStashTab(isStashEmpty ? null : findInitialTab(stash, nowMs))
   const [isSelecting, setIsSelecting] = useState(false)
+  const [sheet, setSheet] = useState<{ name: StashSheetName, bagIds: ReadonlySet<string> } | null>(null)
   const content = getTabContent(stash, tab, nowMs)
   const selection = useBagSelection(content.bags, () => false)
 
@@ -57,11 +74,15 @@ export function useStashView(): StashView {
   return {
     ...content,
     tab,
-    isStashEmpty: countContainers(stash) === 0,
+    isStashEmpty,
     expiredContent: getTabContent(stash, 'expired', nowMs),
     selection: isSelecting ? selection : null,
+    sheetName: sheet?.name ?? null,
+    sheetBags: sheet ? bags.filter(bag => sheet.bagIds.has(bag.id)) : [],
     showTab,
     startSelection,
     endSelection,
+    openSheet: (name, sheetBags) => setSheet({ name, bagIds: new Set(sheetBags.map(bag => bag.id)) }),
+    closeSheet: () => setSheet(null),
   }
 }

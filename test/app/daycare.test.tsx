@@ -44,13 +44,13 @@ describe('pack for daycare', () => {
     expect(listPackedVolumesMl(app)).toEqual([100, 150])
   })
 
-  it('calls out a shortfall, counting neither expired nor packed bags', async () => {
+  it('reports a shortfall, counting neither expired nor packed bags', async () => {
     await openDaycare([buildBag({ volumeMl: 120 }), buildBag({ pumpedAt: NOW_MS - 5 * DAY_MS }), buildBag({ state: 'packed' })])
 
     expect(screen.getByText(/120\sml in 1 bag, 80\sml short of your target/)).toBeOnTheScreen()
   })
 
-  it('calls out a proposed bag that expires within 24 hours', async () => {
+  it('warns of a proposed bag that expires within 24 hours', async () => {
     await openDaycare([buildBag({ pumpedAt: Date.parse('2027-01-11T07:05-05:00') })])
 
     expect(screen.getByText('Use 1 bag by tomorrow, 7:05 AM')).toBeOnTheScreen()
@@ -121,6 +121,15 @@ describe('daycare target', () => {
 })
 
 describe('packed bags', () => {
+  it.each([
+    ['in another location', {}],
+    ['expired', { pumpedAt: NOW_MS - 5 * DAY_MS }],
+  ])('are offered on the Freezer tab when they are %s', async (_description, overrides) => {
+    await launchApp({ path: '/stash?tab=freezer', log: { bags: [buildFrozenBag(), buildBag({ state: 'packed', ...overrides })] } })
+
+    expect(screen.getByText('1 bag packed')).toBeOnTheScreen()
+  })
+
   it('logs all of them as fed at the chosen time', async () => {
     const app = await openPackedBags(buildFridgeBags([100, 120], { state: 'packed' }))
 

@@ -54,6 +54,26 @@ describe('stash tab', () => {
     expect(screen.getByRole('radio', { name: 'Deep freezer' })).toBeChecked()
   })
 
+  it('shows the location of the first bag that is added', async () => {
+    await openStash()
+    fireEvent.press(screen.getAllByRole('button', { name: 'Add Bag' })[0])
+    await enterText('Volume', '120')
+    await pressControl('radio', 'Freezer')
+
+    await pressButton('Save')
+
+    expect(screen.getByRole('radio', { name: 'Freezer' })).toBeChecked()
+  })
+
+  it('stays on a tab whose last bag is used', async () => {
+    await openStash({ bags: [buildBag(), buildFrozenBag()] })
+    await pressButton(BAG_ROW_NAME)
+
+    await pressButton('Use all')
+
+    expect(screen.getByText('No bags in the fridge')).toBeOnTheScreen()
+  })
+
   it('still holds 300 ml after 90 ml is pumped and fed fresh', async () => {
     const sessionDraft = buildStoppedDraft({ leftAmount: 90, destination: 'fresh' })
     const app = await launchApp({ log: { bags: [buildBag({ volumeMl: 300 })], sessionDraft } })
@@ -107,7 +127,7 @@ describe('stash tab', () => {
     expect(screen.getByText('1 bag expired')).toBeOnTheScreen()
   })
 
-  it('expires nothing for good when the clock was briefly wrong', async () => {
+  it('expires nothing permanently when the clock was briefly wrong', async () => {
     const app = await openStash({ bags: [buildBag()] })
 
     await app.suspendApp(365 * DAY_MS)
@@ -139,6 +159,14 @@ describe('bag actions', () => {
     await pressButton('Use all')
 
     expect(app.readStoredLog()).toMatchObject({ bags: [], feeds: [{ amountMl: 120, draws: [{ bagId: 'bag' }] }] })
+  })
+
+  it('says why Use all is refused after the clock was set back', async () => {
+    await openBagSheet(buildBag({ pumpedAt: NOW_MS + HOUR_MS }))
+
+    await pressButton('Use all')
+
+    expect(screen.getByText(/This milk hadn’t been pumped yet/)).toBeOnTheScreen()
   })
 
   it('leaves the rest of a frozen bag as thawed fridge milk after Use part', async () => {
@@ -216,7 +244,7 @@ describe('expired bag actions', () => {
     await pressButton('Fed before it expired')
     await pressButton('Fed')
 
-    expect(screen.getByText(/had expired by the time of the feed/)).toBeOnTheScreen()
+    expect(screen.getByText(/^This bag expired yesterday, 2:40\sPM\. If it was fed before then/)).toBeOnTheScreen()
     expect(app.readStoredLog().feeds).toEqual([])
   })
 
@@ -264,7 +292,7 @@ describe('bag selection', () => {
     expect(app.readStoredLog().bags.map(bag => bag.location)).toEqual(['deep_freezer', 'deep_freezer', 'freezer'])
   })
 
-  it('leaves a thawed bag behind when the others are frozen', async () => {
+  it('skips a thawed bag when the others are frozen', async () => {
     const app = await openStash({ bags: [buildThawedBag(NOW_MS - HOUR_MS), ...buildBags(2)] })
     await pressButton('Select')
     await pressButton('Select all')

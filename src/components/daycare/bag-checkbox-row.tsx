@@ -8,7 +8,7 @@ export function BagCheckboxRow({ bag, selection }: { bag: Bag, selection: BagSel
   return (
     <BagRow
       bag={bag}
-      showsLocation={bag.thawedAt === null}
+      showsLocation
       showsPackedBadge={false}
       selection={{ role: 'checkbox', isChecked: selection.isSelected(bag) }}
       onPress={() => selection.toggleBags([bag])}

@@ -18,7 +18,7 @@ import type { Bag } from '@/domain/records/bag'
 import type { ReactNode } from 'react'
 
 interface ThawQuestionSheetProps {
-  /** Returns the message of a refusal. */
+  /** Returns an error message, or null on success. */
   onUnpack: (thaw: UnpackRequest['thaw']) => string | null
   onClose: () => void
 }
@@ -55,7 +55,7 @@ export function UnpackButton({ bags, onDone }: { bags: readonly Bag[], onDone: (
   const { bagActions } = useStores()
   const { formatCount } = useFormatter()
   const submitForm = useSubmit()
-  const [isAsking, setIsAsking] = useState(false)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   function unpackBags(thaw?: UnpackRequest['thaw']): string | null {
     const request = { bagIds: bags.map(bag => bag.id), thaw }
@@ -70,9 +70,9 @@ export function UnpackButton({ bags, onDone }: { bags: readonly Bag[], onDone: (
         label="Unpack"
         grow={1}
         isDisabled={bags.length === 0}
-        onPress={() => bags.some(isFrozenBag) ? setIsAsking(true) : unpackBags()}
+        onPress={() => bags.some(isFrozenBag) ? setIsSheetOpen(true) : unpackBags()}
       />
-      {isAsking && <ThawQuestionSheet onUnpack={unpackBags} onClose={() => setIsAsking(false)} />}
+      {isSheetOpen && <ThawQuestionSheet onUnpack={unpackBags} onClose={() => setIsSheetOpen(false)} />}
     </>
   )
 }

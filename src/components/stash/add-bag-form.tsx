@@ -31,8 +31,8 @@ interface BagEntryProps {
   onAddAnother: (savedForm: BagForm) => void
 }
 
-/** A refused save, with what was to follow it. */
-interface Refusal {
+/** A failed save. A confirmed retry calls the same `onSuccess`. */
+interface SaveFailure {
   error: AddBagsError | 'write_failed'
   onSuccess: () => void
 }
@@ -60,7 +60,7 @@ function BagEntry({ presets, onAddAnother }: BagEntryProps): ReactNode {
   const submitForm = useSubmit(BAG_ERROR_MESSAGES)
   const draft = useLog(log => log.bagDrafts.find(({ bagId }) => bagId === null))
   const retainedDraft = useRetainedValue(draft ?? null)
-  const [refusal, setRefusal] = useState<Refusal | null>(null)
+  const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null)
   const form = { ...createNewBagForm(nowMs), ...presets, ...retainedDraft }
 
   // The draft holds the whole form, so the default `pumpedAt` stops following the clock at the first change.
@@ -71,7 +71,7 @@ function BagEntry({ presets, onAddAnother }: BagEntryProps): ReactNode {
   function saveBags(onSuccess: () => void, isConfirmed = false): void {
     const message = `${formatCount(form.count, 'bag')} added to ${LOCATIONS[form.location].label}`
     const error = submitForm(() => bagActions.addBags({ form, isConfirmed }), message, onSuccess)
-    setRefusal(error && { error, onSuccess })
+    setSaveFailure(error && { error, onSuccess })
     if (error === 'bag_limit') {
       openUpgradePrompt('bags')
     }
@@ -85,7 +85,7 @@ function BagEntry({ presets, onAddAnother }: BagEntryProps): ReactNode {
       preview={createBagTemplate(form, nowMs)}
       volumeCaption={form.count > 1 ? 'Volume of each bag' : 'Volume'}
       volumeRange={BAG_VOLUME_RANGE}
-      wasRefused={refusal !== null}
+      wasRefused={saveFailure !== null}
       rows={<NewBagRows form={form} onChange={handleChange} />}
       onChange={handleChange}
       onSave={() => saveBags(closeScreen)}
@@ -96,12 +96,12 @@ function BagEntry({ presets, onAddAnother }: BagEntryProps): ReactNode {
         label="Save and add another"
         onPress={() => saveBags(() => onAddAnother(form))}
       />
-      {refusal?.error === 'expires_immediately' && (
+      {saveFailure?.error === 'expires_immediately' && (
         <ExpiryWarningSheet
-          warning={refusal.error}
+          warning={saveFailure.error}
           confirmLabel="Save anyway"
-          onConfirm={() => saveBags(refusal.onSuccess, true)}
-          onClose={() => setRefusal(null)}
+          onConfirm={() => saveBags(saveFailure.onSuccess, true)}
+          onClose={() => setSaveFailure(null)}
         />
       )}
     </BagFormScreen>

@@ -51,14 +51,14 @@ export function BagFormScreen(props: BagFormScreenProps): ReactNode {
   const { title, form, draft, preview, volumeCaption, volumeRange, wasRefused, rows, onChange, onSave, children } = props
   const { bagActions } = useStores()
   const formatter = useFormatter()
-  const [isClosing, setIsClosing] = useState(false)
+  const [isDiscarding, setIsDiscarding] = useState(false)
   const isVolumeInvalid = !resolveVolume(form.volume, volumeRange).ok && (wasRefused || parseVolumeDraft(form.volume) !== 0)
 
   return (
     <Screen
       title={title}
       navigation="close"
-      onNavigate={draft ? () => setIsClosing(true) : closeScreen}
+      onNavigate={draft ? () => setIsDiscarding(true) : closeScreen}
       footer={<Button size="large" icon={Check} label="Save" onPress={onSave} />}
     >
       <VolumeInput
@@ -87,8 +87,8 @@ export function BagFormScreen(props: BagFormScreenProps): ReactNode {
         />
       </Section>
       {children}
-      {isClosing && draft && (
-        <DiscardChangesSheet onDiscard={() => bagActions.discardDraft(draft.bagId)} onClose={() => setIsClosing(false)} />
+      {isDiscarding && draft && (
+        <DiscardChangesSheet onDiscard={() => bagActions.discardDraft(draft.bagId)} onClose={() => setIsDiscarding(false)} />
       )}
     </Screen>
   )

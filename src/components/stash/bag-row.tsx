@@ -17,7 +17,7 @@ import type { ReactNode } from 'react'
 
 interface BagRowProps extends Pick<ListRowProps, 'onPress' | 'onLongPress'> {
   bag: Bag
-  /** Set it in a list that mixes locations. */
+  /** Set it in a list that mixes locations. A thawed bag is always in the fridge, so it shows only its badge. */
   showsLocation?: boolean
   /** Turn it off in a list of packed bags. */
   showsPackedBadge?: boolean
@@ -31,6 +31,7 @@ export function BagRow({ bag, showsLocation, showsPackedBadge = true, selection,
   const nowMs = useNowMs()
   const isCompact = useCompactLayout()
   const isCountdownInline = selection ? getExpiryTone(bag.expiresAt, nowMs) !== 'neutral' : isCompact
+  const isThawed = bag.thawedAt !== null
   const location = LOCATIONS[bag.location]
   const countdown = <CountdownBadge expiresAt={bag.expiresAt} />
 
@@ -40,11 +41,11 @@ export function BagRow({ bag, showsLocation, showsPackedBadge = true, selection,
       role={selection?.role ?? 'button'}
       aria-checked={selection?.isChecked}
       leading={<MilkDrawing container="bag" tone={location.tone} volumeMl={bag.remainingMl} height={44} />}
-      title={formatter.formatVolume(bag.remainingMl) + (showsLocation ? ` · ${location.label}` : '')}
+      title={formatter.formatVolume(bag.remainingMl) + (showsLocation && !isThawed ? ` · ${location.label}` : '')}
       titleAccessory={(
         <>
           {showsPackedBadge && bag.state === 'packed' && <Badge tone="accent" label="Packed" />}
-          {bag.thawedAt !== null && <Badge tone="freezer" label="Thawed" />}
+          {isThawed && <Badge tone="freezer" label="Thawed" />}
           {isCountdownInline && countdown}
         </>
       )}

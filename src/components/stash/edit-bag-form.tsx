@@ -1,11 +1,8 @@
 import { useEffect, useState } from 'react'
 
-import { Button } from '@/components/ui/button'
-import { EmptyState } from '@/components/ui/empty-state'
-import { Screen } from '@/components/ui/screen'
+import { MissingRecordScreen } from '@/components/ui/missing-record-screen'
 import { getFedMl, getRemainingVolumeRange } from '@/domain/stash/bag-form'
 import { applyBagStorage, createBagForm } from '@/domain/stash/edit-bag'
-import { closeScreen } from '@/hooks/navigation'
 import { useNowMs } from '@/hooks/use-clock'
 import { useLog } from '@/hooks/use-log'
 import { useStores } from '@/hooks/use-stores'
@@ -78,11 +75,12 @@ function MissingBag({ bagId }: { bagId: string }): ReactNode {
   useEffect(() => bagActions.discardDraft(bagId), [bagActions, bagId])
 
   return (
-    <Screen title="Edit Bag" navigation="close">
-      <EmptyState container="bag" title="This bag is no longer in your stash" message="It may have been used or discarded.">
-        <Button label="Go back" onPress={closeScreen} />
-      </EmptyState>
-    </Screen>
+    <MissingRecordScreen
+      screenTitle="Edit Bag"
+      container="bag"
+      title="This bag is no longer in your stash"
+      message="It may have been used or discarded."
+    />
   )
 }
 

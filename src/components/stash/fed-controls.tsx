@@ -6,10 +6,14 @@ import { Button } from '@/components/ui/button'
 import { FieldError } from '@/components/ui/field-error'
 import { ListGroup } from '@/components/ui/list-group'
 import { Row } from '@/components/ui/row'
+import { findFirstToExpire } from '@/domain/stash/expiry'
 import { useFeedBags } from '@/hooks/use-feed-bags'
+import { useFormatter } from '@/hooks/use-formatter'
 
 import { EventTimeRow } from './event-time-row'
 
+import type { FeedWholeBagsError } from '@/domain/feeds/feed-whole-bags'
+import type { Formatter } from '@/domain/format/formatter'
 import type { Bag } from '@/domain/records/bag'
 import type { ReactNode } from 'react'
 
@@ -20,8 +24,18 @@ interface FedControlsProps {
   children?: ReactNode
 }
 
+function describeFeedError(error: FeedWholeBagsError, bags: readonly Bag[], { formatInlineDateTime }: Formatter): string {
+  const expiredBag = error === 'bag_expired' ? findFirstToExpire(bags) : null
+  if (!expiredBag) {
+    return `${FEED_ERROR_MESSAGES[error]} Check the time above.`
+  }
+  const subject = bags.length === 1 ? 'This bag' : 'A bag'
+  return `${subject} expired ${formatInlineDateTime(expiredBag.expiresAt)}. If it was fed before then, change the time above.`
+}
+
 /** Logs whole bags as fed, now or at an earlier time. */
 export function FedControls({ bags, onDone, children }: FedControlsProps): ReactNode {
+  const formatter = useFormatter()
   const feedBags = useFeedBags(onDone)
   const [fedAt, setFedAt] = useState<number | null>(null)
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
@@ -33,7 +47,7 @@ export function FedControls({ bags, onDone, children }: FedControlsProps): React
 
   function handleFed(): void {
     const error = feedBags(bags, fedAt ?? undefined)
-    setErrorMessage(error && error !== 'write_failed' ? `${FEED_ERROR_MESSAGES[error]} Check the time above.` : null)
+    setErrorMessage(error && error !== 'write_failed' ? describeFeedError(error, bags, formatter) : null)
   }
 
   return (

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native'
 import { PackedBanner } from '@/components/daycare/packed-banner'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
-import { ListGroup } from '@/components/ui/list-group'
 import { Row } from '@/components/ui/row'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { Text } from '@/components/ui/text'
 import { countContainers } from '@/domain/stash/stash-list'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 import { CARD_GAP, spacing } from '@/theme/layout'
 
+import { describeBagTotals } from './bag-messages'
 import { LOCATION_OPTIONS } from './locations'
-import { PitcherRow } from './pitcher-row'
 import { StashSummaryCard } from './stash-summary-card'
 
 import type { Option } from '@/components/ui/segmented-control'
@@ -25,9 +25,9 @@ import type { ReactNode } from 'react'
 const TAB_OPTIONS: Option<StashTab>[] = [...LOCATION_OPTIONS, { value: 'expired', label: 'Expired' }]
 
 const styles = StyleSheet.create({
-  header: { gap: CARD_GAP },
-  // The button's touch area provides the space above the caption.
-  captionRow: { marginTop: -spacing.sm },
+  header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  // The button's touch area provides the space around the caption.
+  captionRow: { marginTop: -spacing.sm, marginBottom: -CARD_GAP },
   caption: { flex: 1, paddingLeft: spacing.xs },
 })
 
@@ -39,13 +39,13 @@ function describeExpiredMilk({ bags, pitcher }: TabContent, { formatCount }: For
 }
 
 function ListCaption({ view: { bags, selection, startSelection } }: { view: StashView }): ReactNode {
-  const { formatCount } = useFormatter()
+  const formatter = useFormatter()
+  // The compact summary card has no legend, so the caption states the tab's volume.
+  const caption = useCompactLayout() ? describeBagTotals(bags, formatter) : `${formatter.formatCount(bags.length, 'bag')} · oldest first`
   const toggleLabel = selection?.selectedBags.length === bags.length ? 'Select none' : 'Select all'
   return (
     <Row style={styles.captionRow}>
-      <Text role="heading" variant="bodySmall" weight="medium" color="textSecondary" style={styles.caption}>
-        {`${formatCount(bags.length, 'bag')} · oldest first`}
-      </Text>
+      <Text role="heading" variant="bodySmall" weight="medium" color="textSecondary" style={styles.caption}>{caption}</Text>
       {selection
         ? <Button variant="text" size="small" label={toggleLabel} onPress={() => selection.toggleBags(bags)} />
         : <Button variant="text" size="small" label="Select" onPress={() => startSelection([])} />}
@@ -69,8 +69,7 @@ export function StashHeader({ view }: { view: StashView }): ReactNode {
           action={{ label: 'Show', onPress: () => view.showTab('expired') }}
         />
       )}
-      {view.bags.some(bag => bag.state === 'packed') && <PackedBanner />}
-      {view.pitcher && <ListGroup><PitcherRow pitcher={view.pitcher} /></ListGroup>}
+      <PackedBanner />
       {view.bags.length > 0 && <ListCaption view={view} />}
     </View>
   )

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon'
 import { Metric } from '@/components/ui/metric'
 import { Row } from '@/components/ui/row'
 import { Touchable } from '@/components/ui/touchable'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useStashSummary } from '@/hooks/use-stash-summary'
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/layout'
@@ -19,18 +20,20 @@ import type { ReactNode } from 'react'
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.md },
+  compactCard: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
   daysLeft: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
 })
 
 export function StashSummaryCard(): ReactNode {
   const { unit, formatNumber, formatVolumeValue } = useFormatter()
   const { totalMl, volumeMlByLocation, daysLeft } = useStashSummary()
+  const isCompact = useCompactLayout()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   return (
-    <Card style={styles.card}>
+    <Card style={isCompact ? styles.compactCard : styles.card}>
       <Row justify="space-between" isWrapping>
-        <Metric variant="title" value={formatVolumeValue(totalMl)} unit={unit} />
+        <Metric variant={isCompact ? 'metricValue' : 'title'} value={formatVolumeValue(totalMl)} unit={unit} />
         {daysLeft === null && <Button variant="text" size="small" label="Set daily need" onPress={() => setIsSheetOpen(true)} />}
         {daysLeft !== null && (
           <Touchable
@@ -43,7 +46,7 @@ export function StashSummaryCard(): ReactNode {
           </Touchable>
         )}
       </Row>
-      <StashBar volumeMlByLocation={volumeMlByLocation} />
+      <StashBar volumeMlByLocation={volumeMlByLocation} hasLegend={!isCompact} />
       {isSheetOpen && <DailyNeedSheet onClose={() => setIsSheetOpen(false)} />}
     </Card>
   )
