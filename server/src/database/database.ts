@@ -2,10 +2,10 @@ import pg from 'pg'
 
 import type { Config } from '../config.js'
 
-// Their sum is below the app's 10 s timeout, so a write that the app has given up on cannot overtake its retry.
+// Their sum is below the app's 10 s timeout, so a write that timed out in the app cannot commit after its retry.
 const CONNECTION_TIMEOUT_MS = 3000
 const STATEMENT_TIMEOUT_MS = 3000
-// PostgreSQL enforces the statement timeout; this one also ends a query whose connection has gone silent.
+// PostgreSQL enforces the statement timeout; this one also ends a query whose connection is unresponsive.
 const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 1000
 
 // SQLSTATE: connection exception, read-only standby, authorization, missing database, resources, operator intervention.

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock'
 import { useStore } from 'zustand'
 
-import { Badge } from '@/components/ui/badge'
+import { PremiumBadge } from '@/components/premium/premium-badge'
 import { ListNote } from '@/components/ui/list-note'
 import { ListRow } from '@/components/ui/list-row'
 import { SwitchRow } from '@/components/ui/switch-row'
@@ -21,8 +21,7 @@ export function AppLockRow(): ReactNode {
 
   // A lock that is on can always be switched off, without Premium or biometrics.
   if (!isLockEnabled && !isEntitled) {
-    const badge = <Badge tone="accent" label="Premium" />
-    return <ListRow {...ROW_PROPS} trailing={badge} onPress={() => openUpgradePrompt('app_lock')} />
+    return <ListRow {...ROW_PROPS} trailing={<PremiumBadge />} onPress={() => openUpgradePrompt('app_lock')} />
   }
   const isUnavailable = !isLockEnabled && (enrollment === 'passcode' || enrollment === 'none')
   return (

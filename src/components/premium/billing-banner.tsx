@@ -18,7 +18,7 @@ const BANNERS: Record<BannerKind, ComponentProps<typeof Banner>> = {
   purchase_failed: { icon: CircleAlert, tone: 'danger', message: 'The purchase didn’t go through. Check your connection and payment method.' },
   nothing_to_restore: { icon: Info, message: 'No purchase found. Check that this is the store account you bought it with.' },
   restore_failed: { icon: CircleAlert, tone: 'danger', message: 'Couldn’t look up your purchase. Check your connection, then try again.' },
-  store_unavailable: { icon: CloudOff, tone: 'warning', message: 'The store isn’t available. Check that you’re online and signed in to it.' },
+  store_unavailable: { icon: CloudOff, tone: 'warning', message: 'The store isn’t available. Check that you’re online and signed in.' },
 }
 
 export function BillingBanner({ kind }: { kind: BannerKind }): ReactNode {

@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import { StyleSheet, View } from 'react-native'
 
-import { Badge } from '@/components/ui/badge'
+import { PremiumBadge } from '@/components/premium/premium-badge'
 import { ListRow } from '@/components/ui/list-row'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { openUpgradePrompt } from '@/hooks/navigation'
@@ -29,8 +29,7 @@ export function ExpiryAlertsRow(): ReactNode {
   const permissionState = usePermissionState()
 
   if (!isEntitled) {
-    const badge = <Badge tone="accent" label="Premium" />
-    return <ListRow {...ROW_PROPS} trailing={badge} onPress={() => openUpgradePrompt('expiry_alerts')} />
+    return <ListRow {...ROW_PROPS} trailing={<PremiumBadge />} onPress={() => openUpgradePrompt('expiry_alerts')} />
   }
   return (
     <>

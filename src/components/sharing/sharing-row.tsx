@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import Users from 'lucide-react-native/icons/users'
 
-import { Badge } from '@/components/ui/badge'
+import { PremiumBadge } from '@/components/premium/premium-badge'
 import { ListRow } from '@/components/ui/list-row'
 import { useEntitlement } from '@/hooks/use-device'
 import { useSharingStatus } from '@/hooks/use-sharing'
@@ -18,14 +18,14 @@ function describeState({ code, isUnauthorized, revokedCodes }: SharingState): st
 
 export function SharingRow(): ReactNode {
   const status = useSharingStatus()
-  const isLocked = !useEntitlement('sharing') && status.code === null
+  const needsPremium = !useEntitlement('sharing') && status.code === null
   return (
     <ListRow
       icon={Users}
       tone="accent"
       title="Partner sharing"
-      value={isLocked ? undefined : describeState(status)}
-      trailing={isLocked ? <Badge tone="accent" label="Premium" /> : undefined}
+      value={needsPremium ? undefined : describeState(status)}
+      trailing={needsPremium ? <PremiumBadge /> : undefined}
       onPress={() => router.navigate('/sharing')}
     />
   )

@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off'
 
-import { Badge } from '@/components/ui/badge'
+import { PremiumBadge } from '@/components/premium/premium-badge'
 import { Banner } from '@/components/ui/banner'
 import { createWidgetSnapshot } from '@/domain/shortcuts/widget-snapshot'
 import { useNowMs } from '@/hooks/use-clock'
@@ -23,7 +23,7 @@ export function WidgetGuide({ capabilities }: { capabilities: ShortcutCapabiliti
     <>
       <PreviewCard
         title="Home screen widget"
-        badge={!isEntitled && <Badge tone="accent" label="Premium" />}
+        badge={!isEntitled && <PremiumBadge />}
         description="See today’s total and your last pump, and start the next one with a tap."
       >
         <WidgetPreview

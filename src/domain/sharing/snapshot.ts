@@ -1,8 +1,7 @@
 import { z } from 'zod'
 
 import { formatDuration } from '@/domain/format/quantity'
-import { listSessionsInRange } from '@/domain/log/queries'
-import { computeSessionTotals } from '@/domain/pump/session-totals'
+import { computeTodayTotalMl } from '@/domain/pump/today-total'
 import { locationSchema } from '@/domain/records/bag'
 import { computeDailyNeed, computeDaysLeft } from '@/domain/stash/daily-need'
 import { computeStashTotals } from '@/domain/stash/stash-totals'
@@ -30,10 +29,9 @@ export function selectSnapshotInputs({ sessions, feeds, bags, pitcher, settings 
 export function computeSnapshot(log: SnapshotInputs, nowMs: number): Snapshot {
   const { dayStartHour } = log.settings
   const today = getLocalDayKey(nowMs, dayStartHour)
-  const sessions = listSessionsInRange(log.sessions, { firstDay: today, lastDay: today }, dayStartHour)
   const { totalMl, volumeMlByLocation } = computeStashTotals(log, nowMs)
   return {
-    todayMl: computeSessionTotals(sessions).totalMl,
+    todayMl: computeTodayTotalMl(log.sessions, dayStartHour, nowMs),
     stash: volumeMlByLocation,
     daysLeft: computeDaysLeft(totalMl, computeDailyNeed(log, today)),
     updatedAt: new Date(nowMs).toISOString(),

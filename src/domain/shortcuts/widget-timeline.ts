@@ -1,6 +1,6 @@
 import { createFormatter } from '@/domain/format/formatter'
 import { findLastSession, getSessionDay, listSessionsInRange } from '@/domain/log/queries'
-import { computeSessionTotals } from '@/domain/pump/session-totals'
+import { computeTodayTotalMl } from '@/domain/pump/today-total'
 import { addDays, DAY_MS, getDayStartMs, getLocalDayKey, listDays } from '@/domain/time'
 
 import type { Formatter } from '@/domain/format/formatter'
@@ -45,11 +45,9 @@ export function createWidgetText(input: TimelineInput, nowMs: number): WidgetTex
   if (input.areAmountsHidden) {
     return { title: 'Last pump', value: lastPumpTime ?? 'None yet', unit: '', caption: 'Amounts hidden' }
   }
-  const today = getLocalDayKey(nowMs, dayStartHour)
-  const { totalMl } = computeSessionTotals(listSessionsInRange(sessions, { firstDay: today, lastDay: today }, dayStartHour))
   return {
     title: 'Today',
-    value: formatter.formatVolumeValue(totalMl),
+    value: formatter.formatVolumeValue(computeTodayTotalMl(sessions, dayStartHour, nowMs)),
     unit,
     caption: lastPumpTime ? `Last pump ${lastPumpTime}` : 'No pumps yet',
   }
