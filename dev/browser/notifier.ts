@@ -40,6 +40,9 @@ export function createBrowserNotifier(flags: FlagStore): Notifier {
   setInterval(deliverDueNotifications, SECOND_MS)
   return {
     ...memoryNotifier,
+    scheduleNotification: notification => flags.hasFlag('scheduling-failed')
+      ? Promise.reject(new Error(`The scheduling-failed flag rejects notification ${notification.id}`))
+      : memoryNotifier.scheduleNotification(notification),
     getPermissionState: async () => readPermissionState(),
     requestPermission: grantPermission,
     openSystemSettings: grantPermission,

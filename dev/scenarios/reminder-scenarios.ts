@@ -21,7 +21,7 @@ function createReminderScenario(getChanges: (nowMs: number) => Partial<Reminder>
 }
 
 export const REMINDER_SCENARIOS: Record<string, Scenario> = {
-  ...createFlagScenarios(Object.keys(PERMISSION_FLAGS)),
+  ...createFlagScenarios([...Object.keys(PERMISSION_FLAGS), 'scheduling-failed']),
   'alarm-reminders': createReminderScenario(() => ({ style: 'alarm', fullScreen: true })),
   'paused-reminders': createReminderScenario(nowMs => ({ pausedUntil: nowMs + DAY_MS })),
   'workday-reminders': createReminderScenario(() => ({

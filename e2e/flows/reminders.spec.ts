@@ -22,7 +22,7 @@ test('acceptance check 8: Fill my day lists five reminders, and none fire today 
 
   await app.pressButton('Until a date')
   await app.pickDateTime('2027-01-15')
-  await expect(app.getText('Tomorrow, 8:00 AM')).toBeVisible()
+  await expect(app.getText('Next: tomorrow, 8:00 AM')).toBeVisible()
   await page.clock.fastForward('10:00:00')
   await expect(app.getText('Next at 8:00 AM')).toBeVisible()
   // A retrying assertion would pass once a delivered banner had timed out.

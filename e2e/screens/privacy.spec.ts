@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures'
+import { scrollIntoSmallViewport } from '../support/small-viewport'
 
 test('app lock', async ({ app, checkScreen }) => {
   await app.openApp('demo,premium,locked,unlock-failed', '/settings')
@@ -6,13 +7,13 @@ test('app lock', async ({ app, checkScreen }) => {
   await app.pressButton('Unlock')
   await checkScreen('lock-failed')
   await app.pressButton('Unlock')
-  await app.getText('Locks when you leave').scrollIntoViewIfNeeded()
+  await scrollIntoSmallViewport(app.getText('Locks when you leave'))
   await checkScreen('settings-lock-on')
 })
 
 test('app lock without biometrics', async ({ app, checkScreen }) => {
   await app.openApp('empty,premium,no-biometrics', '/settings')
-  await app.getText(/^To use app lock/).scrollIntoViewIfNeeded()
+  await scrollIntoSmallViewport(app.getText(/^To use app lock/))
   await checkScreen('settings-lock-unavailable')
 })
 
@@ -24,7 +25,7 @@ test('app lock without a screen lock', async ({ app, checkScreen }) => {
 test('what leaves your phone', async ({ app, checkScreen }) => {
   await app.openApp('empty', '/privacy')
   await checkScreen('privacy')
-  await app.getText(/^Your app store handles/).scrollIntoViewIfNeeded()
+  await scrollIntoSmallViewport(app.getText(/^Your app store handles/))
   await checkScreen('privacy-end')
 })
 

@@ -82,7 +82,7 @@ describe('interval', () => {
     await pressButton(/^End/)
     await pickDateTime('17:00')
 
-    expect(screen.getByText('Tomorrow, 8:00 AM')).toBeOnTheScreen()
+    expect(screen.getByText('Next: tomorrow, 8:00 AM')).toBeOnTheScreen()
   })
 })
 
@@ -136,6 +136,17 @@ describe('set times', () => {
     expect(screen.getByLabelText('Preview: 10:00 PM, 1:00 AM, 4:00 AM')).toBeOnTheScreen()
   })
 
+  it('truncates a long preview', async () => {
+    await launchReminders({ times: [] })
+    await pressButton('Fill my day')
+
+    await pressButton(/^End/)
+    await pickDateTime('07:00')
+    await pressButton('Decrease interval')
+
+    expect(screen.getByLabelText(/^Preview/)).toHaveTextContent(/11:00 PM2 more6:30 AM$/)
+  })
+
   it('restores the previous times when a fill is undone', async () => {
     const app = await launchReminders({ times: ['09:15'] })
     await pressButton('Fill my day')
@@ -181,6 +192,17 @@ describe('pause', () => {
     await launchReminders()
 
     await pressButton(buttonName)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['2027-01-14 20:15', 'Paused until 8:15 PM'],
+    ['2027-01-15 00:00', 'Paused until tomorrow'],
+    ['2027-01-19 00:00', 'Paused until Tue, Jan 19'],
+    ['2027-01-19 03:00', 'Paused until Tue, Jan 19, 3:00 AM'],
+  ])('shows a pausedUntil of %s as "%s"', async (pauseEndTime, expectedText) => {
+    await launchReminders({ pausedUntil: parseLocalTime(pauseEndTime) })
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
@@ -231,7 +253,7 @@ describe('style and permissions', () => {
 
   it.each([
     ['Notifications are off, so reminders can’t reach you.', {}, NOTIFICATIONS_DENIED, 'notifications'],
-    ['Alarms aren’t allowed, so you’ll get a notification instead.', { style: 'alarm' }, EXACT_ALARMS_REFUSED, 'alarms'],
+    ['Alarms aren’t allowed. You’ll get a notification.', { style: 'alarm' }, EXACT_ALARMS_REFUSED, 'alarms'],
     ['Reminders may be late until you allow alarms.', {}, EXACT_ALARMS_REFUSED, 'alarms'],
     ['Full screen isn’t allowed. Alarms still sound.', { style: 'alarm', fullScreen: true }, { fullScreen: 'denied' }, 'fullScreen'],
   ])('links "%s" to system settings', async (expectedMessage, reminder, permissions, expectedPermission) => {

@@ -24,7 +24,7 @@ const BANNERS: Record<DeliveryProblem, PermissionBannerProps> = {
   alarms_refused: {
     permission: 'alarms',
     icon: AlarmClockOff,
-    message: 'Alarms aren’t allowed, so you’ll get a notification instead.',
+    message: 'Alarms aren’t allowed. You’ll get a notification.',
   },
   full_screen_refused: {
     permission: 'fullScreen',

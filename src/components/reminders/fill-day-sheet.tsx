@@ -19,12 +19,21 @@ import { ClockRangeRows, IntervalRow } from './schedule-rows'
 import type { ReactNode } from 'react'
 
 const MAX_SHORT_PREVIEW_COUNT = 6
+const MAX_PREVIEW_COUNT = 9
 
 const styles = StyleSheet.create({
   preview: { alignSelf: 'center', rowGap: spacing.sm, paddingBottom: spacing.xs },
   // Three times a line, so that the two lines are balanced.
   shortPreview: { maxWidth: 250 },
 })
+
+/** Replaces the middle of a long list with a count, so that the preview leaves the controls on screen. */
+function truncateLabels(labels: string[]): string[] {
+  const leadingCount = MAX_PREVIEW_COUNT - 2
+  return labels.length <= MAX_PREVIEW_COUNT
+    ? labels
+    : [...labels.slice(0, leadingCount), `${labels.length - leadingCount - 1} more`, ...labels.slice(-1)]
+}
 
 export function FillDaySheet({ replacesTimes, onClose }: { replacesTimes: boolean, onClose: () => void }): ReactNode {
   const { reminderStore } = useStores()
@@ -48,7 +57,7 @@ export function FillDaySheet({ replacesTimes, onClose }: { replacesTimes: boolea
         isWrapping
         style={[styles.preview, times.length <= MAX_SHORT_PREVIEW_COUNT && styles.shortPreview]}
       >
-        {timeLabels.map(label => <Badge key={label} tone="accent" label={label} />)}
+        {truncateLabels(timeLabels).map(label => <Badge key={label} tone="accent" label={label} />)}
       </Row>
       <ListGroup>
         <ClockRangeRows value={range} onChange={setRange} />

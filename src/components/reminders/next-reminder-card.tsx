@@ -12,13 +12,13 @@ import { useLog } from '@/hooks/use-log'
 import { useDeliveryProblem } from '@/hooks/use-permission-state'
 import { useNextReminderTime } from '@/hooks/use-reminder-times'
 
-import { isSameCalendarDay } from './reminder-text'
+import { formatPauseEnd, isSameCalendarDay } from './reminder-text'
 
 import type { ListRowProps } from '@/components/ui/list-row'
 import type { ReactNode } from 'react'
 
 function useRowContent(): ListRowProps {
-  const { formatDateTime, formatInlineDateTime, formatTime } = useFormatter()
+  const formatter = useFormatter()
   const nowMs = useNowMs()
   const reminder = useLog(log => log.reminder)
   const dueAt = useNextReminderTime()
@@ -29,17 +29,17 @@ function useRowContent(): ListRowProps {
     return { icon: BellOff, title: 'Reminders are off', value: 'Set up' }
   }
   if (problem === 'notifications_refused') {
-    return { icon: BellOff, tone: 'warning', title: 'Reminders are blocked', value: 'Fix' }
+    return { icon: BellOff, tone: 'warning', title: 'Reminders are blocked', subtitle: 'Allow notifications' }
   }
   if (pauseEndMs !== null) {
-    return { icon: CirclePause, title: 'Reminders are paused', subtitle: `Until ${formatInlineDateTime(pauseEndMs)}` }
+    return { icon: CirclePause, title: 'Reminders are paused', subtitle: `Until ${formatPauseEnd(pauseEndMs, nowMs, formatter)}` }
   }
   if (dueAt === null) {
     return { icon: Bell, title: 'No reminder times', value: 'Add' }
   }
-  const value = isSameCalendarDay(dueAt, nowMs) ? formatTime(dueAt) : formatDateTime(dueAt)
+  const value = isSameCalendarDay(dueAt, nowMs) ? formatter.formatTime(dueAt) : formatter.formatDateTime(dueAt)
   return problem === 'alarms_refused'
-    ? { icon: Bell, tone: 'warning', title: 'Next reminder', subtitle: 'Won’t sound on Silent', value }
+    ? { icon: Bell, tone: 'warning', title: 'Next reminder', subtitle: `${value} · Won’t sound on Silent` }
     : { icon: Bell, tone: 'accent', title: 'Next reminder', value }
 }
 

@@ -9,18 +9,19 @@ import { Tile } from '@/components/ui/option-tiles'
 import { Row } from '@/components/ui/row'
 import { Section } from '@/components/ui/section'
 import { addDays, getDayStartMs, getLocalDayKey } from '@/domain/time'
-import { useToday } from '@/hooks/use-clock'
+import { useNowMs, useToday } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useStores } from '@/hooks/use-stores'
 
-import { getReminderErrorMessage } from './reminder-text'
+import { formatPauseEnd, getReminderErrorMessage } from './reminder-text'
 
 import type { PauseRequest } from '@/domain/reminders/pause'
 import type { ReactNode } from 'react'
 
 export function PauseSection(): ReactNode {
   const { logStore, reminderStore, toastStore } = useStores()
-  const { formatInlineDateTime } = useFormatter()
+  const formatter = useFormatter()
+  const nowMs = useNowMs()
   const today = useToday()
   const [isPickingDate, setIsPickingDate] = useState(false)
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
@@ -30,7 +31,7 @@ export function PauseSection(): ReactNode {
     const { pausedUntil } = logStore.getState().log.reminder
     setErrorMessage(getReminderErrorMessage(result))
     if (result.ok && pausedUntil !== null) {
-      toastStore.showUndoToast(`No reminders until ${formatInlineDateTime(pausedUntil)}`)
+      toastStore.showUndoToast(`No reminders until ${formatPauseEnd(pausedUntil, nowMs, formatter)}`)
     }
   }
 

@@ -1,5 +1,6 @@
+import { getRelativeDayName } from '@/domain/format/formatter'
 import { MAX_TIME_COUNT } from '@/domain/records/reminder'
-import { getMinuteOfDay } from '@/domain/reminders/clock-time'
+import { getClockTime, getMinuteOfDay } from '@/domain/reminders/clock-time'
 import { getLocalDayKey, MINUTE_MS } from '@/domain/time'
 
 import type { Formatter } from '@/domain/format/formatter'
@@ -29,4 +30,13 @@ export function formatClockTime(time: ClockTime, { formatTime }: Formatter): str
 
 export function isSameCalendarDay(firstMs: number, secondMs: number): boolean {
   return getLocalDayKey(firstMs, 0) === getLocalDayKey(secondMs, 0)
+}
+
+/** Formats the words after "until". Midnight is given as its day alone, since "12:00 AM" reads as either end of that day. */
+export function formatPauseEnd(pauseEndMs: number, nowMs: number, formatter: Formatter): string {
+  if (getClockTime(pauseEndMs) === '00:00') {
+    const dayName = getRelativeDayName(getLocalDayKey(pauseEndMs, 0), getLocalDayKey(nowMs, 0))
+    return dayName?.toLowerCase() ?? formatter.formatWeekdayDate(pauseEndMs)
+  }
+  return isSameCalendarDay(pauseEndMs, nowMs) ? formatter.formatTime(pauseEndMs) : formatter.formatInlineDateTime(pauseEndMs)
 }

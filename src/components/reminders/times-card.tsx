@@ -27,6 +27,7 @@ interface GridButtonProps {
   text: string
   label: string
   isHighlighted?: boolean
+  fillsRow?: boolean
   onPress: () => void
 }
 
@@ -35,13 +36,14 @@ const NEW_TIME = '12:00'
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
+  fillingCell: { flexGrow: 1 },
   button: { flexGrow: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE + 4, padding: 2, borderRadius: radius.control },
 })
 
-function GridButton({ text, label, isHighlighted, onPress }: GridButtonProps): ReactNode {
+function GridButton({ text, label, isHighlighted, fillsRow, onPress }: GridButtonProps): ReactNode {
   const color = isHighlighted ? 'accent' : 'text'
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, fillsRow && styles.fillingCell]}>
       <Card aria-label={label} isSelected={isHighlighted} onPress={onPress} style={styles.button}>
         <Text variant="bodySmall" weight="medium" color={color} align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {text}
@@ -79,7 +81,7 @@ export function TimesCard({ times }: { times: readonly ClockTime[] }): ReactNode
             onPress={() => openSheet({ name: 'edit', time })}
           />
         ))}
-        <GridButton text="+ Add" label="Add a time" onPress={() => openSheet({ name: 'add' })} />
+        <GridButton text="+ Add" label="Add a time" fillsRow onPress={() => openSheet({ name: 'add' })} />
       </View>
       <FieldError message={errorMessage} />
       <Button variant="secondary" size="small" icon={Sparkles} label="Fill my day" onPress={() => openSheet({ name: 'fill' })} />
