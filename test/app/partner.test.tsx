@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { RefreshControl } from 'react-native'
+import { BackHandler, Platform, RefreshControl } from 'react-native'
 
 import { createCredentials, formatShareCode } from '@/domain/sharing/credentials'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time'
@@ -217,6 +217,20 @@ describe('partner settings', () => {
     await submitCode(unknownCode)
 
     await pressButton('Cancel')
+
+    expect(screen.getByText('440 ml')).toBeOnTheScreen()
+  })
+
+  it('cancels a change of code with Android’s Back', async () => {
+    await launchConnected(buildSnapshot({ todayMl: 440 }))
+    await pressButton('Partner settings')
+    const platform = jest.replaceProperty(Platform, 'OS', 'android')
+    const addListener = jest.spyOn(BackHandler, 'addEventListener')
+    await pressButton('Change code')
+    platform.restore()
+    const [, handleBackPress] = addListener.mock.lastCall
+
+    await act(async () => handleBackPress())
 
     expect(screen.getByText('440 ml')).toBeOnTheScreen()
   })

@@ -44,6 +44,14 @@ describe('crash report setting', () => {
   })
 })
 
+describe('privacy screen', () => {
+  it.each([['parent', 1], ['partner', 0]])('shows role %s the backup advice %i times', async (role, expectedCount) => {
+    await launchApp({ path: '/privacy', device: { role } })
+
+    expect(screen.queryAllByText(/Save a backup/)).toHaveLength(expectedCount)
+  })
+})
+
 describe('error boundary', () => {
   const renderError = new Error('AdBanner failed to render')
 

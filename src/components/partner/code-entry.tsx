@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/row'
 import { Section } from '@/components/ui/section'
 import { TextField } from '@/components/ui/text-field'
+import { useBackPress } from '@/hooks/use-back-press'
 import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { COMPACT_FONT_SCALE, fontFamilies, textStyles } from '@/theme/typography'
 
@@ -33,6 +34,7 @@ const styles = StyleSheet.create({
 export function CodeEntry({ isCancellable, onClose }: CodeEntryProps): ReactNode {
   const isCompact = useCompactLayout()
   const { text, errorMessage, isSubmitting, changeText, submitCode } = useCodeForm(onClose)
+  useBackPress(isCancellable, onClose)
   const footer = (
     <Row gap="sm">
       {isCancellable && !isSubmitting && <Button size="large" variant="secondary" label="Cancel" onPress={onClose} />}
@@ -60,7 +62,7 @@ export function CodeEntry({ isCancellable, onClose }: CodeEntryProps): ReactNode
         />
       </Section>
       <SharingIntro
-        title="Ask your partner for the code"
+        title="Get your partner’s code"
         message="It’s in Milkwell on their phone, under Settings, then Partner sharing."
       />
     </PartnerScreen>

@@ -9,8 +9,9 @@ import { Metric } from '@/components/ui/metric'
 import { MilkDrawing } from '@/components/ui/milk-drawing'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
-import { formatSnapshotTime, getStashTotalMl, getUpdatedAtMs, isFromEarlierDay } from '@/domain/sharing/snapshot'
+import { getStashTotalMl, getUpdatedAtMs, isFromEarlierDay } from '@/domain/sharing/snapshot'
 import { useNowMs } from '@/hooks/use-clock'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 import { spacing } from '@/theme/layout'
 
@@ -29,7 +30,10 @@ const styles = StyleSheet.create({
 function PumpedCard({ snapshot }: { snapshot: Snapshot }): ReactNode {
   const formatter = useFormatter()
   const nowMs = useNowMs()
-  const dayText = isFromEarlierDay(snapshot, nowMs) ? `on ${formatter.formatWeekdayDate(getUpdatedAtMs(snapshot))}` : 'today'
+  const isCompact = useCompactLayout()
+  const updatedAtMs = getUpdatedAtMs(snapshot)
+  const bottleMl = snapshot.todayMl / BOTTLES_PER_DAY
+  const dayText = isFromEarlierDay(snapshot, nowMs) ? `on ${formatter.formatWeekdayDate(updatedAtMs)}` : 'today'
 
   return (
     <Card style={styles.card}>
@@ -37,10 +41,10 @@ function PumpedCard({ snapshot }: { snapshot: Snapshot }): ReactNode {
         <View accessible style={styles.figures}>
           <Text variant="bodySmall" weight="medium" color="textSecondary">{`Pumped ${dayText}`}</Text>
           <Metric variant="displayLarge" value={formatter.formatVolumeValue(snapshot.todayMl)} unit={formatter.unit} />
-          <Text variant="bodySmall" color="textSecondary">{`Updated ${formatSnapshotTime(snapshot, nowMs, formatter)}`}</Text>
+          <Text variant="bodySmall" color="textSecondary">{`Updated ${formatter.formatTime(updatedAtMs)}`}</Text>
         </View>
-        <View style={styles.drawing}>
-          <MilkDrawing container="bottle" tone="accent" volumeMl={snapshot.todayMl / BOTTLES_PER_DAY} height={108} isAnimated />
+        <View style={!isCompact && styles.drawing}>
+          <MilkDrawing container="bottle" tone="accent" volumeMl={bottleMl} height={isCompact ? 76 : 108} isAnimated />
         </View>
       </Row>
     </Card>
@@ -57,7 +61,7 @@ function DaysLeftCard({ snapshot }: { snapshot: Snapshot }): ReactNode {
           ? <Metric variant="displayLarge" value={formatVolumeValue(getStashTotalMl(snapshot))} unit={unit} />
           : <Metric variant="displayLarge" value={formatNumber(snapshot.daysLeft, 1)} unit="days" />}
         {snapshot.daysLeft === null && (
-          <Text variant="bodySmall" color="textSecondary">Days left appear once your partner sets a daily need.</Text>
+          <Text variant="bodySmall" color="textSecondary">Your partner hasn’t set a daily need.</Text>
         )}
       </View>
       <StashBar volumeMlByLocation={snapshot.stash} hasLegend={false} />

@@ -16,15 +16,16 @@ const styles = StyleSheet.create({
 })
 
 export function LocalLogCard(): ReactNode {
-  const { role } = useDevice()
+  const isParentRole = useDevice().role === 'parent'
   return (
     <Card style={styles.card}>
       <IconTile icon={ShieldCheck} tone="success" size="large" />
       <Text role="heading" variant="heading" align="center">Your log stays on this phone</Text>
       <Text variant="bodySmall" color="textSecondary" align="center">
-        No account, no tracking and no cloud copy. Save a backup in case you lose your phone.
+        No account, no tracking and no cloud copy.
+        {isParentRole && ' Save a backup in case you lose your phone.'}
       </Text>
-      {role === 'parent' && (
+      {isParentRole && (
         <Button variant="secondary" size="small" label="Back up your log" onPress={() => router.navigate('/backup')} />
       )}
     </Card>

@@ -29,7 +29,7 @@ export function SharingControls(): ReactNode {
       {code === null && (
         <SharingIntro
           title="One code, no account"
-          message="Your partner enters your code in Milkwell on their own phone. Viewing is free."
+          message="Your partner enters your code in Milkwell on their phone, for free."
         />
       )}
       {code !== null && !isUnauthorized && <ShareCodeCard code={code} />}

@@ -4,6 +4,7 @@ import { ListGroup } from '@/components/ui/list-group'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { formatSnapshotAge } from '@/domain/sharing/snapshot'
 import { useNowMs } from '@/hooks/use-clock'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useSharingStatus, useStartSharing } from '@/hooks/use-sharing'
 
 import type { SharingStatus } from '@/hooks/use-sharing'
@@ -29,12 +30,13 @@ export function SharingSwitch({ onSwitchOff }: { onSwitchOff: () => void }): Rea
   const nowMs = useNowMs()
   const status = useSharingStatus()
   const startSharing = useStartSharing()
+  const isCompact = useCompactLayout()
   const isOn = status.code !== null
 
   return (
     <ListGroup>
       <SwitchRow
-        icon={Users}
+        icon={isCompact ? undefined : Users}
         tone="accent"
         title="Share with a partner"
         subtitle={describeStatus(status, nowMs)}
