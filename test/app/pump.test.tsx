@@ -107,6 +107,15 @@ describe('pump timer', () => {
 
     expect(app.readStoredLog().sessionDraft).toEqual(sessionDraft)
   })
+
+  it('reopens a discarded timer on Undo', async () => {
+    await launchApp({ log: { sessionDraft: buildRunningDraft() } })
+
+    await pressButton('Discard pump')
+    await pressButton('Undo')
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen()
+  })
 })
 
 describe('draft recovery', () => {
@@ -140,6 +149,17 @@ describe('draft recovery', () => {
 
     expect(screen.getByLabelText('Left amount')).toHaveDisplayValue('60')
     expect(screen.getByText('Draft not saved')).toBeOnTheScreen()
+  })
+
+  it('shows a failed write inside the open sheet', async () => {
+    const keyValueStore = createFaultyStore()
+    await launchApp({ log: { sessionDraft: buildStoppedDraft() }, services: { keyValueStore } })
+    await pressButton('Note')
+    keyValueStore.failWritesAfter(0)
+
+    await enterText('Note', 'Sore')
+
+    expect(screen.getByRole('status')).toHaveTextContent(/^Couldn’t save/)
   })
 })
 
@@ -184,6 +204,17 @@ describe('session entry', () => {
     })
 
     expect(app.readStoredLog()).toMatchObject({ sessions: [{ leftMl: 60 }], bags: [{ volumeMl: 60 }] })
+  })
+
+  it('reopens the entry for a correction on Undo', async () => {
+    const app = await launchApp({ log: { sessionDraft: buildStoppedDraft({ leftAmount: 60 }) } })
+    await pressButton('Save')
+
+    await pressButton('Undo')
+    await enterText('Right amount', '70')
+    await pressButton('Save')
+
+    expect(app.readStoredLog()).toMatchObject({ sessions: [{ leftMl: 60, rightMl: 70 }], bags: [{ volumeMl: 130 }] })
   })
 
   it('splits a pump into bags in the chosen location', async () => {

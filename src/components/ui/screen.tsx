@@ -1,10 +1,11 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createThemedStyles } from '@/hooks/use-theme'
 import { CARD_GAP, SCREEN_GUTTER, spacing } from '@/theme/layout'
 
 import { DoubleTapGuard } from './double-tap-guard'
+import { FormScrollView } from './form-scroll-view'
 import { ScreenHeader } from './screen-header'
 
 import type { ScreenHeaderProps } from './screen-header'
@@ -46,13 +47,12 @@ export function Screen({ toolbar, footer, isTab, hasList, refreshControl, childr
         </View>
         {hasList && <View style={styles.fill}>{children}</View>}
         {!hasList && (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {Boolean(footer) && (
           <View style={styles.footer}>

@@ -11,3 +11,5 @@ export interface SheetEntry {
 export type SheetEntries = ReadonlyMap<string, SheetEntry>
 
 export const SheetContext = createContext<Dispatch<SetStateAction<SheetEntries>> | null>(null)
+
+export const IsSheetOpenContext = createContext(false)

@@ -1,14 +1,18 @@
 import { BottomSheet } from '@expo/ui/community/bottom-sheet'
-import { useRef, useState } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useState } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height'
+import { useSheetPresentation } from '@/hooks/use-sheet-presentation'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { CARD_GAP, radius, spacing } from '@/theme/layout'
 
-import { SheetContext } from './sheet-context'
+import { FormScrollView } from './form-scroll-view'
+import { IsSheetOpenContext, SheetContext } from './sheet-context'
+import { SheetToast } from './sheet-toast'
 
 import type { SheetEntries } from './sheet-context'
-import type { BottomSheetMethods } from '@expo/ui/community/bottom-sheet'
 import type { ReactNode } from 'react'
 
 interface SheetHostProps {
@@ -18,7 +22,8 @@ interface SheetHostProps {
 }
 
 const MAX_HEIGHT = 700
-const MAX_HEIGHT_RATIO = 0.86
+// The drag handle, which is 48 high on Android, and a strip of the backdrop.
+const TOP_MARGIN = 72
 
 const useStyles = createThemedStyles(colors => ({
   background: {
@@ -28,8 +33,17 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   content: { gap: CARD_GAP, paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.xl },
+  visible: { flexGrow: 0 },
   hidden: { display: 'none' },
 }))
+
+/** The native sheet avoids the keyboard and the safe areas, but clips content that is taller than the rest. */
+function useMaxContentHeight(): number {
+  const { height } = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardHeight()
+  return Math.min(height - insets.top - insets.bottom - keyboardHeight - TOP_MARGIN, MAX_HEIGHT)
+}
 
 /**
  * Presents every `Sheet` in one native bottom sheet that stays mounted. iOS refuses to present a
@@ -37,42 +51,39 @@ const useStyles = createThemedStyles(colors => ({
  */
 export function SheetHost({ isSuspended = false, children }: SheetHostProps): ReactNode {
   const styles = useStyles()
-  const maxHeight = Math.min(useWindowDimensions().height * MAX_HEIGHT_RATIO, MAX_HEIGHT)
-  const sheetRef = useRef<BottomSheetMethods>(null)
+  const maxHeight = useMaxContentHeight()
   const [entries, setEntries] = useState<SheetEntries>(() => new Map())
   const [contentHeight, setContentHeight] = useState(0)
-  const topEntry = isSuspended ? undefined : [...entries.values()].at(-1)
-
-  function handleClose(): void {
-    topEntry?.onClose()
-    if (topEntry && entries.size > 1) {
-      sheetRef.current?.present()
-    }
-  }
+  const [topSheetId, topEntry] = (isSuspended ? undefined : [...entries].at(-1)) ?? []
+  const isOpen = topEntry !== undefined
+  const { sheetRef, handleClose } = useSheetPresentation(topSheetId, () => topEntry?.onClose())
 
   return (
     <SheetContext value={setEntries}>
-      {children}
+      <IsSheetOpenContext value={isOpen}>{children}</IsSheetOpenContext>
       <BottomSheet
         ref={sheetRef}
-        index={topEntry ? 0 : -1}
+        index={isOpen ? 0 : -1}
         enablePanDownToClose
         backgroundStyle={styles.background}
         onClose={handleClose}
       >
-        {[...entries].map(([id, entry]) => (
-          <ScrollView
-            key={id}
-            keyboardShouldPersistTaps="handled"
-            style={[{ maxHeight }, entry !== topEntry && styles.hidden]}
-            contentContainerStyle={styles.content}
-            onLayout={event => entry === topEntry && setContentHeight(event.nativeEvent.layout.height)}
-          >
-            {entry.content}
-          </ScrollView>
-        ))}
-        {/* Keeps the height while the emptied sheet slides out. */}
-        {!topEntry && <View style={{ height: contentHeight }} />}
+        {/* An emptied sheet keeps its height while it slides out. */}
+        <View
+          style={isOpen ? { maxHeight } : { height: contentHeight }}
+          onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+        >
+          {isOpen && <SheetToast />}
+          {[...entries].map(([id, entry]) => (
+            <FormScrollView
+              key={id}
+              style={id === topSheetId ? styles.visible : styles.hidden}
+              contentContainerStyle={styles.content}
+            >
+              {entry.content}
+            </FormScrollView>
+          ))}
+        </View>
       </BottomSheet>
     </SheetContext>
   )

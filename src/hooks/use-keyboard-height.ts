@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react'
+import { Keyboard } from 'react-native'
+
+/** Returns the height of the on-screen keyboard, or 0 while it is hidden. */
+export function useKeyboardHeight(): number {
+  const [keyboardHeight, setKeyboardHeight] = useState(0)
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', event => setKeyboardHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setKeyboardHeight(0)),
+    ]
+    return () => subscriptions.forEach(subscription => subscription.remove())
+  }, [])
+  return keyboardHeight
+}
