@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 
+import { MissingSession } from '@/components/pump/missing-session'
 import { SessionEditor } from '@/components/pump/session-editor'
-import { MissingRecordScreen } from '@/components/ui/missing-record-screen'
 import { findSession } from '@/domain/log/queries'
 import { useLog } from '@/hooks/use-log'
 import { useRetainedValue } from '@/hooks/use-retained-value'
@@ -13,15 +13,5 @@ export default function SessionRoute(): ReactNode {
   const sessions = useLog(log => log.sessions)
   const session = useRetainedValue(findSession(sessions, sessionId))
 
-  if (session) {
-    return <SessionEditor key={session.id} session={session} />
-  }
-  return (
-    <MissingRecordScreen
-      screenTitle="Edit pump"
-      container="bottle"
-      title="This pump is no longer in your log"
-      message="It may have been deleted."
-    />
-  )
+  return session ? <SessionEditor key={session.id} session={session} /> : <MissingSession sessionId={sessionId} />
 }

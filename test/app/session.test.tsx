@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
 
+import { createSessionForm } from '@/domain/pump/session-form'
 import { enterText, launchApp, pressButton } from '@test/support/app'
-import { buildBag, buildSession } from '@test/support/builders'
+import { buildBag, buildRunningDraft, buildSession } from '@test/support/builders'
 
 const SESSION_ID = 'session'
 
@@ -37,6 +39,45 @@ it('asks before closing with unsaved changes', async () => {
   await pressButton('Close')
 
   expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen()
+})
+
+it('asks before Android’s Back closes unsaved changes', async () => {
+  await launchApp({ log: { sessions: [buildSession()] } })
+  const platform = jest.replaceProperty(Platform, 'OS', 'android')
+  const addListener = jest.spyOn(BackHandler, 'addEventListener')
+  await pressButton('Last pump')
+  await enterText('Left amount', '7')
+  platform.restore()
+  const [, handleBackPress] = addListener.mock.lastCall
+
+  await act(async () => handleBackPress())
+
+  expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen()
+})
+
+it('discards the draft of a pump that no longer exists', async () => {
+  const app = await launchApp({ log: { sessionEditDrafts: [createSessionForm(buildSession(), [])] } })
+
+  expect(app.readStoredLog().sessionEditDrafts).toEqual([])
+})
+
+it('reopens a saved edit on Undo', async () => {
+  await launchEditor()
+  await enterText('Left amount', '7')
+  await pressButton('Save')
+
+  await pressButton('Undo')
+
+  expect(screen.getByLabelText('Left amount')).toHaveDisplayValue('7')
+})
+
+it('leaves a minimized timer closed when Undo restores a deleted pump', async () => {
+  await launchEditor({}, { sessionDraft: buildRunningDraft() })
+  await pressButton('Delete pump')
+
+  await pressButton('Undo')
+
+  expect(screen.queryByRole('timer')).not.toBeOnTheScreen()
 })
 
 it('edits a total without sides as one amount', async () => {
@@ -78,6 +119,16 @@ it('closes only the top sheet on Back', async () => {
   await pressButton('End')
 
   await pressButton('Dismiss sheet')
+
+  expect(screen.getByRole('heading', { name: 'When did you pump?' })).toBeOnTheScreen()
+})
+
+it('keeps a sheet open when the close event of the previous one arrives late', async () => {
+  await launchEditor()
+  await pressButton('Note')
+  await pressButton('Done')
+
+  await pressButton('Time')
 
   expect(screen.getByRole('heading', { name: 'When did you pump?' })).toBeOnTheScreen()
 })

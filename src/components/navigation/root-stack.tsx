@@ -14,16 +14,18 @@ export function RootStack(): ReactNode {
   const baseTheme = isDark ? DarkTheme : DefaultTheme
   // Tasks slide up as cards. A native modal would cover the toast, the sheet and the lock screen.
   const taskOptions = { animation: isMotionReduced ? 'none' : 'slide_from_bottom', animationDuration: 250 } as const
+  // iOS's back swipe would skip the "Discard changes?" sheet.
+  const formOptions = { ...taskOptions, gestureEnabled: false }
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
       <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
         <Stack.Protected guard={role === 'parent'}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="bag" options={taskOptions} />
+          <Stack.Screen name="bag" options={formOptions} />
           <Stack.Screen name="daycare" options={taskOptions} />
-          <Stack.Screen name="feed" options={taskOptions} />
-          <Stack.Screen name="portion" options={taskOptions} />
+          <Stack.Screen name="feed" options={formOptions} />
+          <Stack.Screen name="portion" options={formOptions} />
           <Stack.Screen name="backup" />
           <Stack.Screen name="export" />
           <Stack.Screen name="pitcher" />
@@ -42,7 +44,7 @@ export function RootStack(): ReactNode {
         </Stack.Protected>
         {/* The start link works in every role and before first run, so a pump's screens do too. */}
         <Stack.Screen name="pump" dangerouslySingular options={taskOptions} />
-        <Stack.Screen name="session" options={taskOptions} />
+        <Stack.Screen name="session" options={formOptions} />
         <Stack.Screen name="premium" options={taskOptions} />
       </Stack>
     </ThemeProvider>

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x'
 import { StyleSheet, View } from 'react-native'
 
 import { closeScreen } from '@/hooks/navigation'
+import { useBackPress } from '@/hooks/use-back-press'
 import { MIN_TOUCH_SIZE } from '@/theme/layout'
 
 import { IconButton } from './icon-button'
@@ -18,7 +19,7 @@ export interface ScreenHeaderProps {
   overline?: string
   /** The leading button. Without one the title is large, as on a tab. */
   navigation?: 'back' | 'close' | 'minimize'
-  /** Replaces the leading button's default of going back. */
+  /** Replaces the default of going back, for the leading button and for Android's Back. */
   onNavigate?: () => void
   /** Trailing `IconButton`s. */
   actions?: ReactNode
@@ -36,10 +37,13 @@ const styles = StyleSheet.create({
   actions: { minWidth: MIN_TOUCH_SIZE },
 })
 
-export function ScreenHeader({ title, overline, navigation, onNavigate = closeScreen, actions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, overline, navigation, onNavigate, actions }: ScreenHeaderProps): ReactNode {
+  const handleNavigate = onNavigate ?? closeScreen
+  useBackPress(onNavigate !== undefined, handleNavigate)
+
   return (
     <Row gap="sm" style={styles.header}>
-      {navigation && <IconButton {...NAVIGATION_BUTTONS[navigation]} onPress={onNavigate} />}
+      {navigation && <IconButton {...NAVIGATION_BUTTONS[navigation]} onPress={handleNavigate} />}
       <View style={styles.title}>
         {overline ? <Text variant="bodySmall" color="textSecondary">{overline}</Text> : null}
         {title !== '' && (
