@@ -8,6 +8,7 @@
       html { height: 100%; color-scheme: light dark; background: light-dark(#dbd5d1, #1c1819); }
       body { height: 100%; margin: 0; overflow: hidden; background: light-dark(#f8f6f4, #000); -webkit-font-smoothing: antialiased; }
       * { scrollbar-width: none; }
+      ::selection { background: rgb(185 102 143 / 25%); }
       #root { display: flex; height: 100%; }
 
       /* The browser's bottom sheet, restyled after the phones' own. */

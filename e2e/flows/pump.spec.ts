@@ -65,3 +65,33 @@ test('typing in the middle of a note keeps the caret position', async ({ app, pa
 
   await expect(app.getInput('Note')).toHaveValue('New valves')
 })
+
+test('an amount stays clear of its stepper buttons at a width of 360', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 })
+  await app.openApp('empty,oz,stopped-draft')
+
+  await app.enterText('Left amount', '2.25')
+
+  const inputBox = await app.getInput('Left amount').boundingBox()
+  const buttonBox = await page.getByRole('button', { name: 'Increase left amount' }).boundingBox()
+  expect(inputBox.x + inputBox.width).toBeLessThanOrEqual(buttonBox.x + 1)
+})
+
+test.describe('Home at 320 by 568', () => {
+  test.use({ viewport: { width: 320, height: 568 } })
+
+  test('shows the time since the last pump on one line', async ({ app }) => {
+    await app.openApp('demo')
+
+    await expect(app.getText('3h 20m ago')).toHaveCSS('height', '24px')
+  })
+
+  test('keeps the ad banner away from Start Pump', async ({ app, page }) => {
+    await app.openApp('demo,release-banner')
+
+    const bannerBox = await page.getByRole('button', { name: 'See Premium' }).boundingBox()
+    const startBox = await page.getByRole('button', { name: 'Start Pump' }).boundingBox()
+
+    expect(startBox.y - bannerBox.y).toBeGreaterThan(200)
+  })
+})

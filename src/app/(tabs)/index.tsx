@@ -29,12 +29,13 @@ export default function HomeRoute(): ReactNode {
     <Screen isTab title="Today" overline={formatLongDate(today)} footer={<HomeActions />}>
       <BackupBanners />
       <SharingBanner />
+      {/* Any lower position is next to Start Pump on some screen height. */}
+      {!isAdFree && <services.AdBanner />}
       <TodayCard />
       <Row align="stretch">
         <MilkLeftCard />
         <LastPumpCard />
       </Row>
-      {!isAdFree && <services.AdBanner />}
       <NextReminderCard />
       <Row align="stretch">
         <StashShortcut />

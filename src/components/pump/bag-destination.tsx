@@ -8,8 +8,9 @@ import { FieldError } from '@/components/ui/field-error'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { resolveBagSplit } from '@/domain/pump/bag-split'
 import { getMilkPumpedAt } from '@/domain/pump/store-milk'
-import { computeLocationLimit, isExpired } from '@/domain/stash/expiry'
+import { computeLocationLimit } from '@/domain/stash/expiry'
 import { useNowMs } from '@/hooks/use-clock'
+import { useExpiryText } from '@/hooks/use-expiry-text'
 import { useFormatter } from '@/hooks/use-formatter'
 import { spacing } from '@/theme/layout'
 
@@ -37,7 +38,7 @@ function describeBags(volumesMl: readonly number[], { unit, formatCount, formatV
   }
   const sizes = volumesMl.map(formatVolumeValue)
   const sizeText = new Set(sizes).size === 1 ? sizes[0] : sizes.join(' + ')
-  return `${formatCount(sizes.length, 'bag')} of ${sizeText} ${unit}`
+  return `${formatCount(sizes.length, 'bag')} of ${sizeText}\u00A0${unit}`
 }
 
 export function BagDestination({ form, totalMl, isLocationFixed, onChange }: BagDestinationProps): ReactNode {
@@ -46,8 +47,7 @@ export function BagDestination({ form, totalMl, isLocationFixed, onChange }: Bag
   const [isSplitting, setIsSplitting] = useState(false)
   const split = resolveBagSplit(totalMl, form.bagAmounts, formatter.unit)
   const volumesMl = split.ok && totalMl > 0 ? split.value : []
-  const expiresAt = computeLocationLimit(getMilkPumpedAt(form.startedAt, nowMs), form.location)
-  const expiryText = `${isExpired({ expiresAt }, nowMs) ? 'Expired' : 'Use by'} ${formatter.formatInlineDateTime(expiresAt)}`
+  const expiryText = useExpiryText(computeLocationLimit(getMilkPumpedAt(form.startedAt, nowMs), form.location))
   const location = LOCATIONS[form.location]
 
   return (

@@ -5,8 +5,9 @@ import { Banner } from '@/components/ui/banner'
 import { Card } from '@/components/ui/card'
 import { findAddToPitcherError, getOpenPitcher } from '@/domain/pitcher/pitcher-entries'
 import { getMilkPumpedAt } from '@/domain/pump/store-milk'
-import { computeLocationLimit, isExpired } from '@/domain/stash/expiry'
+import { computeLocationLimit } from '@/domain/stash/expiry'
 import { useNowMs } from '@/hooks/use-clock'
+import { useExpiryText } from '@/hooks/use-expiry-text'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useLog } from '@/hooks/use-log'
 
@@ -25,10 +26,12 @@ interface PitcherDestinationProps {
 }
 
 export function PitcherDestination({ form, totalMl, storedEntry }: PitcherDestinationProps): ReactNode {
-  const { formatInlineDateTime, formatVolume } = useFormatter()
+  const { formatVolume } = useFormatter()
   const nowMs = useNowMs()
   const pitcher = getOpenPitcher(useLog(log => log.pitcher))
   const pumpedAt = getMilkPumpedAt(form.startedAt, nowMs)
+  const otherEntries = pitcher?.entries.filter(entry => entry !== storedEntry) ?? []
+  const expiryText = useExpiryText(computeLocationLimit(Math.min(pumpedAt, ...otherEntries.map(entry => entry.pumpedAt)), 'fridge'))
   const error = storedEntry ? null : findAddToPitcherError(pitcher, pumpedAt, nowMs)
 
   if (error) {
@@ -36,8 +39,6 @@ export function PitcherDestination({ form, totalMl, storedEntry }: PitcherDestin
     return <Banner icon={TriangleAlert} tone="warning" message={SESSION_ERROR_MESSAGES[error]} action={action} />
   }
   const volumeMl = (pitcher?.volumeMl ?? 0) - (storedEntry?.volumeMl ?? 0) + totalMl
-  const otherEntries = pitcher?.entries.filter(entry => entry !== storedEntry) ?? []
-  const expiresAt = computeLocationLimit(Math.min(pumpedAt, ...otherEntries.map(entry => entry.pumpedAt)), 'fridge')
   return (
     <Card>
       <DestinationSummary
@@ -45,7 +46,7 @@ export function PitcherDestination({ form, totalMl, storedEntry }: PitcherDestin
         tone="fridge"
         volumeMl={volumeMl}
         title={pitcher ? `The pitcher will hold ${formatVolume(volumeMl)}` : 'Starts a new pitcher'}
-        detail={`${isExpired({ expiresAt }, nowMs) ? 'Expired' : 'Use by'} ${formatInlineDateTime(expiresAt)}`}
+        detail={expiryText}
       />
     </Card>
   )

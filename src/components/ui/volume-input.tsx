@@ -19,6 +19,7 @@ import { Text } from './text'
 import type { VolumeDraft } from '@/domain/volume-draft'
 import type { ColorName } from '@/theme/colors'
 import type { ReactNode } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
 
 interface VolumeInputProps {
   /** The input's accessible name: "Left amount", "Amount", "Volume". */
@@ -38,8 +39,8 @@ interface VolumeInputProps {
 // The width of an Inter Bold digit, as a fraction of the font size.
 const DIGIT_WIDTH_RATIO = 0.66
 const INPUT_METRICS = {
-  half: { maxFontSize: textStyles.title.fontSize, maxWidth: 60, compactMaxWidth: 42 },
-  full: { maxFontSize: textStyles.displayLarge.fontSize, maxWidth: 160, compactMaxWidth: 124 },
+  half: { maxFontSize: textStyles.title.fontSize, maxWidth: 60, unitWidth: 0 },
+  full: { maxFontSize: textStyles.displayLarge.fontSize, maxWidth: 160, unitWidth: 26 },
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -51,7 +52,7 @@ const useStyles = createThemedStyles(colors => ({
   controls: { columnGap: 0 },
   value: { flex: 1 },
   input: {
-    minWidth: 40,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     outlineWidth: 0,
@@ -69,16 +70,21 @@ export function VolumeInput(props: VolumeInputProps): ReactNode {
   const { unit, locale } = useFormatter()
   const isCompact = useCompactLayout()
   const [isFocused, setIsFocused] = useState(false)
+  const [availableWidth, setAvailableWidth] = useState(Infinity)
 
   const isHalf = size === 'half'
   const text = getVolumeDraftText(value, unit, locale.decimalSeparator)
-  const { maxFontSize, maxWidth, compactMaxWidth } = INPUT_METRICS[size]
+  const { maxFontSize, maxWidth, unitWidth } = INPUT_METRICS[size]
   const widthRatio = Math.max(text.length - (/[.,]/.test(text) ? 0.5 : 0), 1) * DIGIT_WIDTH_RATIO
-  const width = Math.min(maxFontSize * widthRatio, isCompact ? compactMaxWidth : maxWidth)
+  const width = Math.min(maxFontSize * widthRatio, maxWidth, availableWidth - unitWidth)
   const stateStyles = [isHalf && isCompact && styles.compactHalf, isFocused && styles.focused, isInvalid && styles.invalid]
 
   function handleStep(direction: 1 | -1): void {
     onChange(stepVolumeDraft(value, direction, unit, maxMl))
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setAvailableWidth(layout.width)
   }
 
   return (
@@ -88,7 +94,7 @@ export function VolumeInput(props: VolumeInputProps): ReactNode {
       </Row>
       <Row style={styles.controls}>
         <IconButton icon={Minus} label={`Decrease ${label.toLowerCase()}`} onPress={() => handleStep(-1)} />
-        <Row gap="xs" align="baseline" justify="center" style={styles.value}>
+        <Row gap="xs" align="baseline" justify="center" onLayout={handleLayout} style={styles.value}>
           <TextInput
             aria-label={label}
             inputMode="decimal"
