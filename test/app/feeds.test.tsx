@@ -95,6 +95,14 @@ describe('log feed', () => {
     expect(listRemainingMl(app)).toEqual([150, 100, 70])
   })
 
+  it('previews a chosen bag when every bag is packed', async () => {
+    await launchApp({ path: '/feed?bagId=packed', log: { bags: [buildBag({ id: 'packed', state: 'packed' })] } })
+
+    await enterText('Amount', '60')
+
+    expect(screen.getByText('Fridge · 40 ml stays')).toBeOnTheScreen()
+  })
+
   it('lists a large stash in pages', async () => {
     await launchApp({ path: '/feed', log: { bags: buildBags(500) } })
     await pressControl('radio', 'Choose a bag')
@@ -138,6 +146,32 @@ describe('log feed', () => {
     await pressButton('Save')
 
     expect(app.readStoredLog().feeds).toMatchObject(expectedFeeds)
+  })
+
+  it('offers no later pitcher milk for the shortfall of a backdated feed', async () => {
+    const pitcher = buildPitcher([8, 4].map(hours => ({ volumeMl: 80, pumpedAt: NOW_MS - hours * HOUR_MS })))
+    const feedDrafts = [buildFeedDraft({ source: 'pitcher', amount: 100, fedAt: NOW_MS - 6 * HOUR_MS })]
+
+    await launchApp({ log: { pitcher, feedDrafts } })
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Only 80 ml available')
+    expect(screen.queryByRole('button', { name: /^(Other bags|Pitcher)$/ })).not.toBeOnTheScreen()
+  })
+
+  it('saves one feed after the top-up is removed', async () => {
+    const app = await launchApp({ path: '/feed' })
+    await pressButton(/^Top up/)
+
+    await pressButton('Remove top-up')
+    await saveAmount('60')
+
+    expect(app.readStoredLog().feeds).toMatchObject([{ amountMl: 60 }])
+  })
+
+  it('says what to do when the pitcher has expired', async () => {
+    await launchApp({ path: '/feed?source=pitcher', log: { pitcher: buildPitcher([{ pumpedAt: NOW_MS - 5 * DAY_MS }]) } })
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Check the time, or choose another source\.$/)
   })
 
   it.each([

@@ -20,7 +20,7 @@ interface DrawRowProps {
 /** A container that a feed draws on. The drawing shows what stays in it. */
 export function DrawRow({ container, tone, title, locationLabel, bagLabel, drawMl, remainingMl }: DrawRowProps): ReactNode {
   const { formatVolume } = useFormatter()
-  const outcome = remainingMl > 0 ? `${formatVolume(remainingMl)} stays` : 'used up'
+  const outcome = remainingMl > 0 ? `${formatVolume(remainingMl)}\u00A0stays` : 'used up'
   const detail = `${locationLabel} · ${drawMl > 0 ? outcome : `holds ${formatVolume(remainingMl)}`}`
   return (
     <ListRow

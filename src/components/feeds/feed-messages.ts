@@ -7,5 +7,5 @@ export const FEED_ERROR_MESSAGES = {
   feed_not_found: 'This feed is no longer in your log.',
   bag_not_found: 'That bag is no longer in your stash.',
   bag_expired: 'This milk had expired by the time of the feed.',
-  pitcher_expired: 'The milk in your pitcher had expired by the time of the feed.',
+  pitcher_expired: 'Your pitcher expired before this feed. Check the time, or choose another source.',
 }

@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/chip'
 import { Row } from '@/components/ui/row'
 import { Section } from '@/components/ui/section'
 import { getValidAmountMl } from '@/domain/feeds/feed-drafts'
-import { listAvailableSources } from '@/domain/feeds/feed-plan'
+import { listTopUpSources } from '@/domain/feeds/feed-plan'
 import { useFormatter } from '@/hooks/use-formatter'
 import { spacing } from '@/theme/layout'
 
@@ -25,12 +25,12 @@ const styles = StyleSheet.create({
 })
 
 /** Offers the sources that can supply the rest. Choosing one turns the shortfall into a top-up. */
-export function ShortfallSources({ part: { request, supply }, onChange }: ShortfallSourcesProps): ReactNode {
+export function ShortfallSources({ part, onChange }: ShortfallSourcesProps): ReactNode {
   const { formatVolume } = useFormatter()
-  if (!supply.ok) {
+  if (!part.supply.ok) {
     return null
   }
-  const { amountMl, shortfallMl, log } = supply.value
+  const { amountMl, shortfallMl } = part.supply.value
 
   function handleSelect(source: FeedSource): void {
     onChange({ amount: getValidAmountMl(amountMl), topUp: { source, amount: getValidAmountMl(shortfallMl) } })
@@ -39,11 +39,11 @@ export function ShortfallSources({ part: { request, supply }, onChange }: Shortf
   return (
     <Section title={`Log the other ${formatVolume(shortfallMl)} from`}>
       <Row gap="sm" isWrapping style={styles.chips}>
-        {listAvailableSources(log, request.fedAt).map(source => (
+        {listTopUpSources(part).map(source => (
           <Chip
             key={source}
             icon={FEED_SOURCES[source].icon}
-            label={source === request.source ? 'Other bags' : FEED_SOURCES[source].label}
+            label={source === part.request.source ? 'Other bags' : FEED_SOURCES[source].label}
             onPress={() => handleSelect(source)}
           />
         ))}

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 
 import { Banner } from '@/components/ui/banner'
 import { getValidAmountMl } from '@/domain/feeds/feed-drafts'
-import { listAvailableSources } from '@/domain/feeds/feed-plan'
+import { hasAvailableMilk } from '@/domain/feeds/feed-plan'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { BagDraws } from './bag-draws'
@@ -28,7 +28,7 @@ const UNTRACKED_SOURCE_MESSAGES = {
 /** Says what saving will take from the part's source, or why it cannot. */
 export function SupplyPreview({ part, onAmountChange, children }: SupplyPreviewProps): ReactNode {
   const { formatVolume } = useFormatter()
-  const { source, fedAt } = part.request
+  const { source } = part.request
 
   if (source === 'fresh' || source === 'formula') {
     return <Banner icon={Info} message={UNTRACKED_SOURCE_MESSAGES[source]} />
@@ -36,7 +36,7 @@ export function SupplyPreview({ part, onAmountChange, children }: SupplyPreviewP
   if (!part.supply.ok) {
     return <Banner icon={TriangleAlert} tone="danger" message={FEED_ERROR_MESSAGES[part.supply.error]} />
   }
-  if (!part.keepsContainers && !listAvailableSources(part.log, fedAt).includes(source)) {
+  if (!part.keepsContainers && !hasAvailableMilk(part.log, part.request)) {
     return <Banner icon={TriangleAlert} tone="warning" message={`No milk available in your ${source}. Choose another source.`} />
   }
   const supply = part.supply.value

@@ -1,4 +1,6 @@
-import { Button } from '@/components/ui/button'
+import Minus from 'lucide-react-native/icons/minus'
+
+import { Icon } from '@/components/ui/icon'
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { MilkDrawing } from '@/components/ui/milk-drawing'
@@ -51,8 +53,8 @@ export function TopUpFields({ topUp, plan, isRequired, onChange }: TopUpFieldsPr
           leading={<MilkDrawing container="bottle" tone="accent" volumeMl={plan.totalMl} height={44} isAnimated />}
           title={`${formatVolume(plan.totalMl)} in all`}
           subtitle="Saved as two feeds"
-          trailing={<Button variant="text" size="small" label="Remove top-up" onPress={() => onChange(null)} />}
         />
+        <ListRow title="Remove top-up" trailing={<Icon icon={Minus} color="accent" />} onPress={() => onChange(null)} />
       </ListGroup>
     </>
   )

@@ -4,7 +4,7 @@ import { sumMl } from '@/domain/volume'
 import { resolveVolume } from '@/domain/volume-draft'
 
 import { resupplyFeed } from './resupply'
-import { returnFeedMilk, supplyMilk } from './supply'
+import { findFeedPitcher, returnFeedMilk, supplyMilk } from './supply'
 
 import type { SupplyRequest, SupplyResult } from './supply'
 import type { Log } from '@/domain/log/log'
@@ -52,22 +52,34 @@ function planEditedPart(storedLog: Log, storedFeed: Feed, request: SupplyRequest
     : planNewPart(log, request)
 }
 
+function planTopUp({ log, request: { fedAt }, supply }: FeedPart, source: FeedSource, amountMl: number): FeedPart {
+  const pendingPitcherMl = supply.ok && findFeedPitcher(log, supply.value) ? supply.value.amountMl : 0
+  return planNewPart(supply.ok ? supply.value.log : log, { source, bagId: null, amountMl, fedAt, pendingPitcherMl })
+}
+
 export function planFeed(log: Log, draft: FeedDraft, storedFeed: Feed | null, nowMs: number): FeedPlan {
   const fedAt = draft.fedAt ?? nowMs
   const bagId = draft.source === 'stash' ? draft.bagId : null
   const request = { source: draft.source, bagId, amountMl: getRequestedMl(draft.amount), fedAt }
   const main = storedFeed ? planEditedPart(log, storedFeed, request, nowMs) : planNewPart(log, request)
-  const topUp = draft.topUp && planNewPart(
-    main.supply.ok ? main.supply.value.log : main.log,
-    { source: draft.topUp.source, bagId: null, amountMl: getRequestedMl(draft.topUp.amount), fedAt },
-  )
+  const topUp = draft.topUp && planTopUp(main, draft.topUp.source, getRequestedMl(draft.topUp.amount))
   return { fedAt, main, topUp, totalMl: sumMl([request.amountMl, topUp?.request.amountMl ?? 0]) }
 }
 
-/** Returns the sources that hold any milk at `fedAt`. */
+/** Returns true if the source or chosen bag of `request` holds any milk at its `fedAt`. */
+export function hasAvailableMilk(log: Log, request: Omit<SupplyRequest, 'amountMl'>): boolean {
+  const supply = supplyMilk(log, { ...request, amountMl: FEED_VOLUME_RANGE.minMl })
+  return supply.ok && supply.value.amountMl > 0
+}
+
 export function listAvailableSources(log: Log, fedAt: number): FeedSource[] {
+  return feedSourceSchema.options.filter(source => hasAvailableMilk(log, { source, bagId: null, fedAt }))
+}
+
+/** Returns the sources that still hold milk after `main` is supplied. */
+export function listTopUpSources(main: FeedPart): FeedSource[] {
   return feedSourceSchema.options.filter((source) => {
-    const supply = supplyMilk(log, { source, bagId: null, amountMl: FEED_VOLUME_RANGE.minMl, fedAt })
-    return supply.ok && supply.value.amountMl > 0
+    const { log, request } = planTopUp(main, source, 0)
+    return hasAvailableMilk(log, request)
   })
 }

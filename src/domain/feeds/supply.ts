@@ -18,6 +18,8 @@ import type { Result } from '@/domain/result'
 export interface SupplyRequest extends Pick<Feed, 'source' | 'amountMl' | 'fedAt'> {
   /** The one bag to draw on. Null means the draw order. */
   bagId: string | null
+  /** For a top-up: what the main part, whose feed is not in the log yet, takes from the pitcher. */
+  pendingPitcherMl?: number
 }
 
 /** What one source gives towards a request. `amountMl` is the supplied volume. */
@@ -68,7 +70,7 @@ function supplyFromPitcher(log: Log, request: SupplyRequest): SupplyResult {
   if (pitcher && isExpired(pitcher, request.fedAt)) {
     return createFailure('pitcher_expired')
   }
-  const feedableMl = pitcher ? computeFeedableMl(pitcher, log.feeds, request.fedAt) : 0
+  const feedableMl = pitcher ? computeFeedableMl(pitcher, log.feeds, request.fedAt, request.pendingPitcherMl) : 0
   return createSuccess(createPitcherSupply(log, request, pitcher, computeDrawMl(feedableMl, request.amountMl, log.settings.unit)))
 }
 

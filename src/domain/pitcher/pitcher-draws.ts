@@ -33,8 +33,11 @@ function listPitcherFeeds(feeds: Log['feeds'], { id, startedAt, expiresAt }: Pit
   return listFeedsInRange(feeds, range, 0).filter(feed => feed.pitcherId === id)
 }
 
-/** Returns what a feed at `fedAt` can take: milk that had been pumped by then, and that no later feed has used. */
-export function computeFeedableMl(pitcher: Pitcher, feeds: Log['feeds'], fedAt: number): number {
+/**
+ * Returns what a feed at `fedAt` can take: milk that had been pumped by then, and that no later feed has used.
+ * `pendingMl` was drawn at `fedAt` by a feed that is not in `feeds` yet.
+ */
+export function computeFeedableMl(pitcher: Pitcher, feeds: Log['feeds'], fedAt: number, pendingMl = 0): number {
   if (pitcher.entries.every(entry => entry.pumpedAt <= fedAt)) {
     return pitcher.volumeMl
   }
@@ -43,7 +46,7 @@ export function computeFeedableMl(pitcher: Pitcher, feeds: Log['feeds'], fedAt: 
   function computeBalanceMl(instantMs: number): number {
     const pumpedMl = sumMl(pitcher.entries.filter(entry => entry.pumpedAt <= instantMs).map(entry => entry.volumeMl))
     const fedMl = sumMl(pitcherFeeds.filter(feed => feed.fedAt <= instantMs).map(feed => feed.amountMl))
-    return Math.max(roundMl(pumpedMl - fedMl), 0)
+    return Math.max(roundMl(pumpedMl - fedMl - pendingMl), 0)
   }
 
   const laterInstantsMs = pitcherFeeds.map(feed => feed.fedAt).filter(instantMs => instantMs > fedAt)

@@ -164,6 +164,17 @@ describe('a feed from the pitcher', () => {
 
     expect(result.ok).toBe(isAccepted)
   })
+
+  it.each([
+    { topUpMl: 30, isAccepted: true },
+    { topUpMl: 31, isAccepted: false },
+  ])('limits both parts of a backdated bottle to the milk that the pitcher held then: %j', ({ topUpMl, isAccepted }) => {
+    const pitcher = buildPitcher([8, 4].map(hours => ({ volumeMl: 80, pumpedAt: NOW_MS - hours * HOUR_MS })))
+    const topUp = { source: 'pitcher', amount: topUpMl } as const
+    const draft = buildFeedDraft({ source: 'pitcher', amount: 50, fedAt: NOW_MS - 6 * HOUR_MS, topUp })
+
+    expect(saveFeed(createLog({ pitcher }), draft, buildContext()).ok).toBe(isAccepted)
+  })
 })
 
 describe('other sources', () => {
