@@ -4,6 +4,7 @@ import { listAvailableSources } from './feed-plan'
 import { findLastFeed } from './feed-queries'
 import { supplyMilk } from './supply'
 
+import type { LastFeed } from './feed-queries'
 import type { Log } from '@/domain/log/log'
 import type { Feed, FeedSource } from '@/domain/records/feed'
 import type { FeedDraft, TopUp } from '@/domain/records/feed-draft'
@@ -24,7 +25,7 @@ export function createEditFeedDraft({ id, amountMl, fedAt, source }: Feed): Feed
   return { feedId: id, amount: amountMl, fedAt, source, bagId: null, topUp: null }
 }
 
-function selectDefaultSource(log: Log, lastFeed: Feed | null, nowMs: number): FeedSource {
+function selectDefaultSource(log: Log, lastFeed: LastFeed | null, nowMs: number): FeedSource {
   const availableSources = listAvailableSources(log, nowMs)
   // "Fed fresh" logs its own feeds, so one of those says nothing about the next use of this form.
   const preferredSources: FeedSource[] = [lastFeed?.sessionId === null ? lastFeed.source : 'stash', 'stash', 'pitcher']

@@ -12,6 +12,8 @@ describe('createNewFeedDraft', () => {
     ['a feed logged by a pump', { bags: [buildBag()], feeds: [buildFeed({ sessionId: 'session' })] }, { source: 'stash' }],
     ['a feed larger than the stash', { bags: [buildBag()], feeds: [buildFeed({ source: 'stash', amountMl: 150 })] }, { amount: 0 }],
     ['a topped-up feed', { feeds: [buildFeed({ amountMl: 15 }), buildFeed({ source: 'formula' })] }, { source: 'fresh', amount: 15 }],
+    ['a feed topped up with milk', { feeds: [buildFeed({ source: 'pitcher', amountMl: 15 }), buildFeed()] }, { amount: 115 }],
+    ['two bags fed at once', { feeds: [buildFeed({ source: 'stash' }), buildFeed({ source: 'stash' })] }, { amount: 100 }],
   ])('proposes a source and amount for %s', (_description, content, expected) => {
     expect(createNewFeedDraft(createLog(content), null, NOW_MS)).toMatchObject(expected)
   })
