@@ -1,9 +1,6 @@
 import { useEffect } from 'react'
 
-import { Button } from '@/components/ui/button'
-import { EmptyState } from '@/components/ui/empty-state'
-import { Screen } from '@/components/ui/screen'
-import { closeScreen } from '@/hooks/navigation'
+import { MissingRecordScreen } from '@/components/ui/missing-record-screen'
 import { useStores } from '@/hooks/use-stores'
 
 import type { ReactNode } from 'react'
@@ -14,10 +11,11 @@ export function MissingFeed({ feedId }: { feedId: string }): ReactNode {
   useEffect(() => feedActions.discardDraft(feedId), [feedActions, feedId])
 
   return (
-    <Screen title="Edit feed" navigation="close">
-      <EmptyState container="bottle" title="This feed is no longer in your log" message="It may have been deleted.">
-        <Button label="Go back" onPress={closeScreen} />
-      </EmptyState>
-    </Screen>
+    <MissingRecordScreen
+      screenTitle="Edit feed"
+      container="bottle"
+      title="This feed is no longer in your log"
+      message="It may have been deleted."
+    />
   )
 }
