@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time'
 import { advanceTime, enterText, launchApp, pressButton, pressControl } from '@test/support/app'
@@ -120,6 +121,14 @@ describe('portion into bags', () => {
     })
   })
 
+  it('says that a kept remainder shortens the expiry of later milk', async () => {
+    const pitcher = buildPitcher([{ volumeMl: 130, pumpedAt: Date.parse('2027-01-13T03:10-05:00') }])
+
+    await launchApp({ path: '/portion', log: { pitcher } })
+
+    expect(screen.getByText('Milk you add to it will also expire Sun, Jan 17, 3:10 AM.')).toBeOnTheScreen()
+  })
+
   it('makes bags of two sizes and discards the remainder', async () => {
     const app = await launchWithPitcher('/portion', 250)
 
@@ -166,6 +175,19 @@ describe('portion into bags', () => {
     await enterText('Volume', '75')
 
     await pressButton('Close')
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
+  })
+
+  it('asks before Android’s Back closes an edited form', async () => {
+    await launchWithPitcher('/portion', 240)
+    const platform = jest.replaceProperty(Platform, 'OS', 'android')
+    const addListener = jest.spyOn(BackHandler, 'addEventListener')
+    await enterText('Volume', '75')
+    platform.restore()
+    const [, handleBackPress] = addListener.mock.lastCall
+
+    await act(async () => handleBackPress())
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
   })

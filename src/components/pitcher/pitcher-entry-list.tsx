@@ -23,6 +23,13 @@ export function PitcherEntryList({ pitcher }: { pitcher: Pitcher }): ReactNode {
   return (
     <Section title={`${formatCount(entries.length, 'pump')} in this pitcher`}>
       <ListGroup>
+        {drawnMl > 0 && (
+          <ListRow
+            icon={Minus}
+            title="Fed or bagged"
+            trailing={<Text weight="semibold" color="textSecondary">{`−${formatVolume(drawnMl)}`}</Text>}
+          />
+        )}
         {entries.map(entry => (
           <ListRow
             key={entry.id}
@@ -34,13 +41,6 @@ export function PitcherEntryList({ pitcher }: { pitcher: Pitcher }): ReactNode {
             onPress={() => router.navigate({ pathname: '/session', params: { sessionId: entry.sessionId } })}
           />
         ))}
-        {drawnMl > 0 && (
-          <ListRow
-            icon={Minus}
-            title="Fed or bagged"
-            trailing={<Text weight="semibold" color="textSecondary">{`−${formatVolume(drawnMl)}`}</Text>}
-          />
-        )}
       </ListGroup>
     </Section>
   )

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState } from 'react'
@@ -11,10 +12,10 @@ import { DiscardChangesSheet } from '@/components/ui/discard-changes-sheet'
 import { FieldError } from '@/components/ui/field-error'
 import { Screen } from '@/components/ui/screen'
 import { Section } from '@/components/ui/section'
-import { SegmentedControl } from '@/components/ui/segmented-control'
 import { canAddBags, FREE_BAG_LIMIT } from '@/domain/limits'
 import { createPortionForm, planPortions } from '@/domain/pitcher/portion'
 import { closeScreen, openUpgradePrompt } from '@/hooks/navigation'
+import { useBackPress } from '@/hooks/use-back-press'
 import { useNowMs } from '@/hooks/use-clock'
 import { useDevice } from '@/hooks/use-device'
 import { useFormatter } from '@/hooks/use-formatter'
@@ -24,10 +25,9 @@ import { useSubmit } from '@/hooks/use-submit'
 import { BatchList } from './batch-list'
 import { PORTION_ERROR_MESSAGES } from './portion-messages'
 import { PortionSummary } from './portion-summary'
+import { RemainderField } from './remainder-field'
 
-import type { Option } from '@/components/ui/segmented-control'
 import type { Log } from '@/domain/log/log'
-import type { RemainderAction } from '@/domain/pitcher/portion'
 import type { Pitcher } from '@/domain/records/pitcher'
 import type { ReactNode } from 'react'
 
@@ -39,8 +39,6 @@ interface PortionEditorProps {
   onFinish: () => void
 }
 
-const EMPTYING_OPTIONS: Option<RemainderAction>[] = [{ value: 'bag', label: 'Extra bag' }, { value: 'discard', label: 'Discard' }]
-const REMAINDER_OPTIONS: Option<RemainderAction>[] = [{ value: 'keep', label: 'Keep in pitcher' }, ...EMPTYING_OPTIONS]
 const BAG_LIMIT_MESSAGE = `This goes over the free version’s ${FREE_BAG_LIMIT} bags.`
 
 export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: PortionEditorProps): ReactNode {
@@ -55,6 +53,8 @@ export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: Porti
   const batches = useController({ control, name: 'batches' }).field
   const remainderAction = useController({ control, name: 'remainderAction' }).field
   const location = useController({ control, name: 'location' }).field
+  // This form has no stored draft, so Android's Back asks first and the iOS swipe is disabled.
+  useBackPress(isDirty, () => setIsDiscarding(true))
 
   const form = { batches: batches.value, remainderAction: remainderAction.value, location: location.value }
   const plan = planPortions(pitcher.volumeMl, form, unit)
@@ -74,6 +74,7 @@ export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: Porti
       onNavigate={isDirty ? () => setIsDiscarding(true) : closeScreen}
       footer={<Button size="large" icon={Check} label={`Create ${bagsText}`} onPress={handleSave} />}
     >
+      <Stack.Screen options={{ gestureEnabled: !isDirty }} />
       <Card>
         <DestinationSummary
           container="jar"
@@ -94,14 +95,13 @@ export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: Porti
         />
       )}
       {remainderMl > 0 && (
-        <Section title={`${formatVolume(remainderMl)} left over`}>
-          <SegmentedControl
-            label="Leftover milk"
-            options={emptiesPitcher ? EMPTYING_OPTIONS : REMAINDER_OPTIONS}
-            value={form.remainderAction}
-            onChange={remainderAction.onChange}
-          />
-        </Section>
+        <RemainderField
+          remainderMl={remainderMl}
+          expiresAt={pitcher.expiresAt}
+          canKeep={!emptiesPitcher}
+          value={form.remainderAction}
+          onChange={remainderAction.onChange}
+        />
       )}
       <Section title="Where do they go?">
         <PortionSummary
