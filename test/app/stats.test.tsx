@@ -53,6 +53,12 @@ describe('week', () => {
     expect(screen.getByRole('button', { name: 'Monday, January 11, no pumps, sick' })).toBeOnTheScreen()
   })
 
+  it('disables a day that has not begun', async () => {
+    await launchStats({ sessions: buildRecentSessions() })
+
+    expect(screen.getByRole('button', { name: /^Friday, January 15/ })).toBeDisabled()
+  })
+
   it('compares pumped with fed', async () => {
     const feeds = [buildFeed({ amountMl: 90 }), buildFeed({ amountMl: 40, source: 'formula' })]
 

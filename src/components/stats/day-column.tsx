@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
 export function DayColumn({ stats, maxMl, isSelected, isDimmed, onPress }: DayColumnProps): ReactNode {
   const { day, totals, tags, isHidden } = stats
   const { formatLongDate, formatVolume, formatVolumeValue } = useFormatter()
-  const isToday = useToday() === day
+  const today = useToday()
   const [firstTag, ...otherTags] = tags
   const spokenVolume = totals.sessionCount > 0 ? formatVolume(totals.totalMl) : 'no pumps'
 
@@ -42,6 +42,7 @@ export function DayColumn({ stats, maxMl, isSelected, isDimmed, onPress }: DayCo
     <Touchable
       aria-label={[formatLongDate(day), isHidden ? 'needs Premium' : spokenVolume, ...tags].join(', ')}
       aria-expanded={isSelected}
+      disabled={day > today && totals.sessionCount === 0 && tags.length === 0}
       onPress={onPress}
       style={styles.column}
     >
@@ -52,7 +53,7 @@ export function DayColumn({ stats, maxMl, isSelected, isDimmed, onPress }: DayCo
         maxHeight={MAX_BAR_HEIGHT}
         isDimmed={isDimmed}
       />
-      <ChartLabel weight={isToday || isSelected ? 'bold' : 'medium'} color={isSelected ? 'accent' : 'textSecondary'}>
+      <ChartLabel weight={day === today || isSelected ? 'bold' : 'medium'} color={isSelected ? 'accent' : 'textSecondary'}>
         {dayjs(day).format('ddd')}
       </ChartLabel>
       <View style={styles.icons}>

@@ -42,9 +42,9 @@ export function TrendsView(): ReactNode {
   return (
     <>
       <Card>
-        {progressBar}
         <SupplyChart key={trends.range.firstDay} trends={trends} />
         <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={maxDayCount} onChange={setMaxDayCount} />
+        {progressBar}
       </Card>
       {trends.supplySegments.length > 0 && (
         <>

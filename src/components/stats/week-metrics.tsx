@@ -5,6 +5,7 @@ import { Metric } from '@/components/ui/metric'
 import { MetricCard } from '@/components/ui/metric-card'
 import { Row } from '@/components/ui/row'
 import { formatMinutes } from '@/domain/format/quantity'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import type { WeekStats } from '@/domain/stats/week-stats'
@@ -21,7 +22,9 @@ export function WeekMetrics({ week: { totals, changePercent, pumpAverages } }: {
   const { unit, formatCount, formatVolumeValue } = useFormatter()
   const { sessionCount, totalMl, durationMs } = pumpAverages
   const totalCaption = changePercent === null ? formatCount(totals.sessionCount, 'pump') : describeChange(changePercent)
-  const averageCaption = formatCount(sessionCount, 'pump') + (durationMs === null ? '' : ` · ${formatMinutes(durationMs)} each`)
+  const countText = formatCount(sessionCount, 'pump')
+  const countPrefix = useCompactLayout() ? '' : `${countText} · `
+  const averageCaption = durationMs === null ? countText : `${countPrefix}${formatMinutes(durationMs)} each`
 
   return (
     <Row align="stretch">
