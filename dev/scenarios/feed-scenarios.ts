@@ -6,14 +6,14 @@ import { DAY_MS, getUtcOffsetMinutes, HOUR_MS } from '@/domain/time'
 import type { Scenario } from './scenario'
 import type { Feed } from '@/domain/records/feed'
 
-/** Replaces the pitcher with one entry of `volumeMl` that was pumped `ageMs` ago. */
-function createPitcherScenario(volumeMl: number, ageMs: number): Scenario {
-  return ({ nowMs, updateLog }) => updateLog((log) => {
+/** Adds an entry of `volumeMl` to the pitcher for each of `agesMs`. */
+function createPitcherScenario(volumeMl: number, agesMs: readonly number[]): Scenario {
+  return ({ nowMs, updateLog }) => agesMs.forEach(ageMs => updateLog((log) => {
     const pumpedAt = nowMs - ageMs
     const context = { nowMs: pumpedAt, isPremium: false, createId: () => `pitcher-${pumpedAt}` }
-    const pitcher = addPitcherEntry(null, { sessionId: `session-${pumpedAt}`, volumeMl, pumpedAt }, context)
+    const pitcher = addPitcherEntry(log.pitcher, { sessionId: `session-${pumpedAt}`, volumeMl, pumpedAt }, context)
     return pitcher.ok ? { ...log, pitcher: pitcher.value } : log
-  })
+  }))
 }
 
 function createOldFeed(fedAt: number): Feed {
@@ -28,7 +28,13 @@ export const FEED_SCENARIOS: Record<string, Scenario> = {
       createBag({ id: 'newer-bag', volumeMl: 120, pumpedAt: nowMs - 2 * DAY_MS - 3 * HOUR_MS, location: 'fridge' }),
     ],
   })),
+  'large-labelled-bag': ({ nowMs, updateLog }) => updateLog((log) => {
+    const label = 'Dairy-free week, after the antibiotics'
+    const bag = createBag({ id: 'large-bag', volumeMl: 1000, pumpedAt: nowMs - 340 * DAY_MS, location: 'deep_freezer', label })
+    return changeBags(log, { added: [bag] })
+  }),
   'old-feed': ({ nowMs, updateLog }) => updateLog(log => changeFeeds(log, { added: [createOldFeed(nowMs - 10 * DAY_MS)] })),
-  'expiring-pitcher': createPitcherScenario(850, 90 * HOUR_MS),
-  'expired-pitcher': createPitcherScenario(180, 5 * DAY_MS),
+  'expiring-pitcher': createPitcherScenario(850, [90 * HOUR_MS]),
+  'expired-pitcher': createPitcherScenario(180, [5 * DAY_MS]),
+  'full-pitcher': createPitcherScenario(135, Array.from({ length: 16 }, (_, index) => index * 3 * HOUR_MS)),
 }

@@ -21,6 +21,13 @@ test('feed from a mixed stash', async ({ app, checkScreen }) => {
   await checkScreen('feed-choose-bag')
 })
 
+test('large feed from a bag with a long label', async ({ app, checkScreen }) => {
+  await app.openApp('empty,large-labelled-bag', '/feed')
+  await app.enterText('Amount', '888')
+  await app.getText(/^The other/).scrollIntoViewIfNeeded()
+  await checkScreen('feed-long-label')
+})
+
 test('feed from other sources', async ({ app, checkScreen }) => {
   await app.openApp('demo,oz', '/feed?source=pitcher')
   await checkScreen('feed-pitcher')

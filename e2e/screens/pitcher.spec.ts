@@ -19,6 +19,14 @@ test('expiring pitcher', async ({ app, checkScreen }) => {
   await checkScreen('pitcher-expiring')
 })
 
+test('full pitcher', async ({ app, checkScreen }) => {
+  await app.openApp('empty,full-pitcher', '/pitcher')
+  await checkScreen('pitcher-full')
+  await app.pressButton('Portion into bags')
+  await app.pressButton('Decrease bag count')
+  await checkScreen('portion-full')
+})
+
 test('expired pitcher', async ({ app, checkScreen }) => {
   await app.openApp('empty,expired-pitcher', '/portion')
   await checkScreen('portion-expired')

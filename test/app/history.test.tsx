@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { HOUR_MS } from '@/domain/time'
+import { HOUR_MS, MINUTE_MS } from '@/domain/time'
 import { advanceTime, enterText, launchApp, pressButton, pressControl } from '@test/support/app'
 import { buildFeed, buildSession, NOW_MS } from '@test/support/builders'
 import { createFaultyStore } from '@test/support/fakes/faulty-store'
@@ -33,6 +33,7 @@ describe('history', () => {
     { overrides: { note: 'New valves' }, name: /^1:40 PM, 100\sml, Left 60, Right 40, 20 min · Discarded, New valves$/ },
     { overrides: { side: 'left', rightMl: 0, destination: null }, name: /^1:40 PM, 60\sml, Left 60, 20 min$/ },
     { overrides: { leftMl: 0, rightMl: 0, combinedMl: 90, endedAt: null, destination: null }, name: /^1:40 PM, 90\sml$/ },
+    { overrides: { pausedMs: 5 * MINUTE_MS }, name: /, 15 min · Discarded$/ },
     { overrides: { utcOffsetMinutes: 60 }, name: /^7:40 PM, UTC\+01:00, 100\sml/ },
   ])('describes a session with $overrides', async ({ overrides, name }) => {
     await launchHistory({ sessions: [buildSession(overrides)] })

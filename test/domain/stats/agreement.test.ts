@@ -2,13 +2,16 @@ import fc from 'fast-check'
 
 import { createCsvFile } from '@/domain/csv/csv-export'
 import { buildHistory } from '@/domain/history/history'
+import { createLog } from '@/domain/log/log'
 import { findFirstPumpDay } from '@/domain/stats/first-pump-day'
 import { computeTrends } from '@/domain/stats/trends'
 import { computeWeekStats, getWeekRange } from '@/domain/stats/week-stats'
+import { MINUTE_MS } from '@/domain/time'
 import { sumMl } from '@/domain/volume'
 import { completeJob } from '@dev/complete-job'
-import { NOW_MS } from '@test/support/builders'
+import { buildSession, NOW_MS } from '@test/support/builders'
 import { parseCsvRows } from '@test/support/file-contents'
+import { buildHistorySource } from '@test/support/history'
 import { logArbitrary, timeZoneArbitrary } from '@test/support/log-arbitraries'
 
 // Every generated record lies in the 15 weeks before this day.
@@ -41,10 +44,13 @@ function getWeekViewTotals(log, firstWeekday, getTotalMl) {
   return indexTotals(listWeeks(log, firstWeekday).flatMap(week => week.days).map(stats => [stats.day, getTotalMl(stats)]))
 }
 
-function getCsvTotals(log) {
+function exportRows(log) {
   const request = { dataset: 'pumps', range: null, unit: 'ml' }
-  const rows = parseCsvRows(completeJob(createCsvFile(log, request, { nowMs: NOW_MS, decimalSeparator: '.' })).text)
-  return rows.reduce((totals, row) => ({ ...totals, [row.Day]: sumMl([totals[row.Day] ?? 0, Number(row['Total (ml)'])]) }), {})
+  return parseCsvRows(completeJob(createCsvFile(log, request, { nowMs: NOW_MS, decimalSeparator: '.' })).text)
+}
+
+function getCsvTotals(log) {
+  return exportRows(log).reduce((totals, row) => ({ ...totals, [row.Day]: sumMl([totals[row.Day] ?? 0, Number(row['Total (ml)'])]) }), {})
 }
 
 describe('daily totals of any log', () => {
@@ -91,5 +97,30 @@ describe('daily totals of any log', () => {
 
       expect(monthPoints).toEqual(allPoints.filter(point => point.day >= '2026-12-17'))
     })
+  })
+})
+
+describe.each([
+  { start: '2026-11-01T01:50-04:00', end: '2026-11-01T01:10-05:00', utcOffsetMinutes: -240, expectedDay: '2026-11-01' },
+  { start: '2026-06-10T21:00-07:00', end: '2026-06-10T21:20-07:00', utcOffsetMinutes: -420, expectedDay: '2026-06-10' },
+  { start: '2027-01-12T23:50-05:00', end: '2027-01-13T00:10-05:00', expectedDay: '2027-01-12' },
+  { start: '2027-01-12T00:30-05:00', end: '2027-01-12T00:50-05:00', dayStartHour: 3, expectedDay: '2027-01-11' },
+  { start: '2027-01-12T09:00-05:00', end: '2027-01-12T09:25-05:00', pausedMs: 5 * MINUTE_MS, expectedDay: '2027-01-12' },
+])('a pump from $start to $end', ({ start, end, utcOffsetMinutes = -300, pausedMs = 0, dayStartHour = 0, expectedDay }) => {
+  const session = buildSession({ startedAt: Date.parse(start), endedAt: Date.parse(end), utcOffsetMinutes, pausedMs })
+  const content = { sessions: [session], settings: { dayStartHour } }
+
+  it(`counts on ${expectedDay} in History`, () => {
+    expect(getHistoryTotals(buildHistorySource(content), 'pump')).toEqual({ [expectedDay]: 100 })
+  })
+
+  it(`counts 20 min on ${expectedDay} in the week view`, () => {
+    const { days } = computeWeekStats(buildHistorySource(content), getWeekRange(expectedDay, 0, 0), expectedDay)
+
+    expect(days.find(({ day }) => day === expectedDay).totals).toMatchObject({ totalMl: 100, durationMs: 20 * MINUTE_MS })
+  })
+
+  it(`counts 20 min on ${expectedDay} in the CSV`, () => {
+    expect(exportRows(createLog(content))).toMatchObject([{ 'Day': expectedDay, 'Duration (min)': '20' }])
   })
 })

@@ -10,6 +10,7 @@ import {
   expectNoRefrozenMilk,
   expectNoRevivedMilk,
   expectReadableStorage,
+  expectRestorableBackup,
   expectValidVolumes,
 } from './invariants'
 
@@ -82,6 +83,7 @@ function expectValidState(model: MilkModel, system: MilkSystem) {
   expectValidVolumes(log)
   expectExpiredMilkUnavailable(log, Date.now())
   expectReadableStorage(system.keyValueStore, log)
+  expectRestorableBackup(system.stores.logStore.getState().log)
 }
 
 /** Defines a command that calls one action. The action may refuse it, and must then change nothing. */

@@ -1,12 +1,16 @@
 import dayjs from 'dayjs'
 
+import { createBackupFile } from '@/domain/backup/create-backup'
+import { parseBackup } from '@/domain/backup/parse-backup'
 import { listBagsInDrawOrder } from '@/domain/feeds/draw-order'
 import { computeStashTotals } from '@/domain/stash/stash-totals'
 import { HOUR_MS } from '@/domain/time'
 import { roundMl, sumMl } from '@/domain/volume'
+import { completeJob } from '@dev/complete-job'
 import { requireStorage } from '@dev/scenarios/scenario'
 import { readStoredLog } from '@test/support/installation'
 
+import type { Log } from '@/domain/log/log'
 import type { Bag } from '@/domain/records/bag'
 import type { KeyValueStore } from '@/storage/key-value-store'
 import type { flattenLog } from '@test/support/installation'
@@ -114,4 +118,10 @@ export function expectNoRefrozenMilk(before: FlatLog, after: FlatLog) {
 export function expectReadableStorage(keyValueStore: KeyValueStore, log: FlatLog) {
   expect(readStoredLog(keyValueStore)).toEqual(log)
   expect(requireStorage(keyValueStore).listQuarantinedKeys()).toEqual([])
+}
+
+export function expectRestorableBackup(log: Log) {
+  const { text } = completeJob(createBackupFile(log, Date.now()))
+
+  expect(completeJob(parseBackup(text))).toMatchObject({ ok: true })
 }
