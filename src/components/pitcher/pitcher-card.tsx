@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text'
 import { isExpired } from '@/domain/stash/expiry'
 import { useNowMs } from '@/hooks/use-clock'
 import { useCompactLayout } from '@/hooks/use-compact-layout'
+import { useExpiryText } from '@/hooks/use-expiry-text'
 import { useFormatter } from '@/hooks/use-formatter'
 import { spacing } from '@/theme/layout'
 
@@ -26,6 +27,7 @@ export function PitcherCard({ pitcher }: { pitcher: Pitcher }): ReactNode {
   const nowMs = useNowMs()
   const jarHeight = useCompactLayout() ? 112 : 176
   const hasExpired = isExpired(pitcher, nowMs)
+  const expiryText = useExpiryText(pitcher.expiresAt)
   const expiryTone = getExpiryTone(pitcher.expiresAt, nowMs)
 
   return (
@@ -35,11 +37,7 @@ export function PitcherCard({ pitcher }: { pitcher: Pitcher }): ReactNode {
         <Metric variant="displayLarge" value={formatVolumeValue(pitcher.volumeMl)} unit={unit} />
         <Text variant="bodySmall" color="textSecondary" align="center">{`Started ${formatInlineDateTime(pitcher.startedAt)}`}</Text>
       </View>
-      <Badge
-        icon={Clock}
-        tone={expiryTone === 'neutral' ? 'fridge' : expiryTone}
-        label={`${hasExpired ? 'Expired' : 'Use by'} ${formatInlineDateTime(pitcher.expiresAt)}`}
-      />
+      <Badge icon={Clock} tone={expiryTone === 'neutral' ? 'fridge' : expiryTone} label={expiryText} />
     </Card>
   )
 }

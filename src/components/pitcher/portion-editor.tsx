@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState } from 'react'
@@ -15,7 +14,6 @@ import { Section } from '@/components/ui/section'
 import { canAddBags, FREE_BAG_LIMIT } from '@/domain/limits'
 import { createPortionForm, planPortions } from '@/domain/pitcher/portion'
 import { closeScreen, openUpgradePrompt } from '@/hooks/navigation'
-import { useBackPress } from '@/hooks/use-back-press'
 import { useNowMs } from '@/hooks/use-clock'
 import { useDevice } from '@/hooks/use-device'
 import { useFormatter } from '@/hooks/use-formatter'
@@ -53,8 +51,6 @@ export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: Porti
   const batches = useController({ control, name: 'batches' }).field
   const remainderAction = useController({ control, name: 'remainderAction' }).field
   const location = useController({ control, name: 'location' }).field
-  // This form has no stored draft, so Android's Back asks first and the iOS swipe is disabled.
-  useBackPress(isDirty, () => setIsDiscarding(true))
 
   const form = { batches: batches.value, remainderAction: remainderAction.value, location: location.value }
   const plan = planPortions(pitcher.volumeMl, form, unit)
@@ -74,7 +70,6 @@ export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: Porti
       onNavigate={isDirty ? () => setIsDiscarding(true) : closeScreen}
       footer={<Button size="large" icon={Check} label={`Create ${bagsText}`} onPress={handleSave} />}
     >
-      <Stack.Screen options={{ gestureEnabled: !isDirty }} />
       <Card>
         <DestinationSummary
           container="jar"

@@ -3,6 +3,7 @@ import { LOCATION_OPTIONS, LOCATIONS } from '@/components/stash/locations'
 import { Card } from '@/components/ui/card'
 import { SegmentedControl } from '@/components/ui/segmented-control'
 import { computeLocationLimit } from '@/domain/stash/expiry'
+import { useExpiryText } from '@/hooks/use-expiry-text'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import type { Formatter } from '@/domain/format/formatter'
@@ -24,6 +25,7 @@ function describeVolumes(volumesMl: readonly number[], { formatVolume }: Formatt
 
 export function PortionSummary({ bagVolumesMl, pumpedAt, location, onLocationChange }: PortionSummaryProps): ReactNode {
   const formatter = useFormatter()
+  const expiryText = useExpiryText(computeLocationLimit(pumpedAt, location))
   return (
     <Card>
       <SegmentedControl label="Location" options={LOCATION_OPTIONS} value={location} onChange={onLocationChange} />
@@ -32,7 +34,7 @@ export function PortionSummary({ bagVolumesMl, pumpedAt, location, onLocationCha
         tone={LOCATIONS[location].tone}
         volumeMl={bagVolumesMl[0] ?? 0}
         title={describeVolumes(bagVolumesMl, formatter) || 'No bags yet'}
-        detail={`Use by ${formatter.formatInlineDateTime(computeLocationLimit(pumpedAt, location))}`}
+        detail={expiryText}
       />
     </Card>
   )

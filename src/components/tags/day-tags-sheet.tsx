@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
-import { FieldError } from '@/components/ui/field-error'
 import { Row } from '@/components/ui/row'
 import { Sheet } from '@/components/ui/sheet'
 import { MAX_TAG_LENGTH } from '@/domain/records/day-tag'
@@ -21,11 +20,7 @@ import type { NewTagForm } from './new-tag-field'
 import type { DayKey } from '@/domain/time'
 import type { ReactNode } from 'react'
 
-const ERROR_MESSAGES = {
-  invalid_tag: `A tag can have up to ${MAX_TAG_LENGTH} characters and no commas.`,
-  // The sheet covers the toast that reports a failed write.
-  write_failed: 'Your tags weren’t changed. Free up some space on your phone, then try again.',
-}
+const INVALID_TAG_MESSAGE = `A tag can have up to ${MAX_TAG_LENGTH} characters and no commas.`
 
 const styles = StyleSheet.create({
   chips: { rowGap: spacing.sm },
@@ -39,24 +34,25 @@ export function DayTagsSheet({ day, onClose }: { day: DayKey, onClose: () => voi
   const dayTags = useLog(log => log.dayTags)
   // Keeps each chip in its position, also after its tag is removed from the only day that had it.
   const [initialTags] = useState(() => listKnownTags(dayTags))
-  const [toggleError, setToggleError] = useState<string | null>(null)
   const selectedTags = listDayTags(dayTags, day)
 
   function toggleTag(tag: string): void {
-    const result = selectedTags.includes(tag) ? tagActions.removeTag(day, tag) : tagActions.addTag(day, tag)
-    setToggleError(result.ok ? null : ERROR_MESSAGES[result.error])
+    const changeTag = selectedTags.includes(tag) ? tagActions.removeTag : tagActions.addTag
+    changeTag(day, tag)
   }
 
-  /** Returns the error message if the field's text was refused. */
-  function addTypedTag(): string | null {
+  /** Returns the error code if the field's text was not added. The log store reports `write_failed` as a toast. */
+  function addTypedTag(): 'invalid_tag' | 'write_failed' | null {
     const text = getValues('text')
     const result = text.trim() === '' ? null : tagActions.addTag(day, text)
-    if (result?.ok === false) {
-      setError('text', { message: ERROR_MESSAGES[result.error] })
-      return ERROR_MESSAGES[result.error]
+    if (!result || result.ok) {
+      reset()
+      return null
     }
-    reset()
-    return null
+    if (result.error === 'invalid_tag') {
+      setError('text', { message: INVALID_TAG_MESSAGE })
+    }
+    return result.error
   }
 
   function handleDone(): void {
@@ -66,9 +62,8 @@ export function DayTagsSheet({ day, onClose }: { day: DayKey, onClose: () => voi
   }
 
   function handleDismiss(): void {
-    const errorMessage = addTypedTag()
-    if (errorMessage !== null) {
-      toastStore.showErrorToast(errorMessage)
+    if (addTypedTag() === 'invalid_tag') {
+      toastStore.showErrorToast(INVALID_TAG_MESSAGE)
     }
     onClose()
   }
@@ -80,7 +75,6 @@ export function DayTagsSheet({ day, onClose }: { day: DayKey, onClose: () => voi
           <Chip key={tag} {...getTagAppearance(tag)} isSelected={selectedTags.includes(tag)} onPress={() => toggleTag(tag)} />
         ))}
       </Row>
-      <FieldError message={toggleError} />
       <NewTagField control={control} onSubmit={addTypedTag} />
       <Button label="Done" onPress={handleDone} />
     </Sheet>
