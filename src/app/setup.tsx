@@ -57,7 +57,7 @@ export default function SetupRoute(): ReactNode {
             icon={Smartphone}
             tone="fridge"
             title="Your log stays on this phone"
-            subtitle="There is no account and no cloud copy. You can save a backup in Settings."
+            subtitle={`There is no account and no cloud copy.${role === 'parent' ? ' You can save a backup in Settings.' : ''}`}
           />
           <SwitchRow
             icon={Bug}

@@ -20,6 +20,15 @@ it('shows the disclaimer before Home', async () => {
   expect(screen.getByText(/not a medical device/)).toBeOnTheScreen()
 })
 
+it.each([['I pump', 1], ['View a partner', 0]])('for "%s" mentions backups %i times', async (roleLabel, expectedCount) => {
+  await launchApp({ device: { role: null } })
+
+  await pressControl('radio', roleLabel)
+  await pressButton('Continue')
+
+  expect(screen.queryAllByText(/save a backup/)).toHaveLength(expectedCount)
+})
+
 it('opens on Home at the next launch', async () => {
   const app = await launchApp({ device: { role: null } })
   await pressButton('Continue')

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   labels: { flex: 1 },
 })
 
-/** Says what saving will do with the milk. */
+/** Previews the records that saving the session creates. */
 export function DestinationSummary({ title, detail, children, ...drawingProps }: DestinationSummaryProps): ReactNode {
   return (
     <Row>

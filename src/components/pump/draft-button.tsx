@@ -46,7 +46,7 @@ function ElapsedTime({ draft }: { draft: SessionDraft }): ReactNode {
   return <Text variant="metricValue" weight="semibold" color="onPrimary" isTabular>{elapsedText}</Text>
 }
 
-/** Stands in for Start Pump while a session is running or unsaved, and reopens it. */
+/** Replaces Start Pump while a session is running or unsaved, and reopens it. */
 export function DraftButton({ draft }: { draft: SessionDraft }): ReactNode {
   const styles = useStyles()
   const { formatTime, formatVolume } = useFormatter()

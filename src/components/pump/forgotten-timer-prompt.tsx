@@ -14,6 +14,7 @@ import { resolveEndTime } from '@/domain/pump/session-time'
 import { computeElapsedMs, computeGoalAt, computeTimerLimitAt, getRunningDraft, proposeEndTime } from '@/domain/pump/timer'
 import { getLocalDayKey } from '@/domain/time'
 import { useNowMs, useTick } from '@/hooks/use-clock'
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useLog } from '@/hooks/use-log'
 import { useStores } from '@/hooks/use-stores'
@@ -27,6 +28,7 @@ function ForgottenTimerSheet({ draft }: { draft: SessionDraft }): ReactNode {
   const { pumpActions } = useStores()
   const { formatInlineDateTime, formatTime } = useFormatter()
   const nowMs = useNowMs()
+  const isCompact = useCompactLayout()
   const pathname = usePathname()
   const [pickedEndAt, setPickedEndAt] = useState<number | null>(null)
 
@@ -53,7 +55,7 @@ function ForgottenTimerSheet({ draft }: { draft: SessionDraft }): ReactNode {
     >
       <ListGroup>
         <DateTimeRow
-          icon={Clock}
+          icon={isCompact ? undefined : Clock}
           title="Ended at"
           subtitle={error ? undefined : durationText}
           mode="time"

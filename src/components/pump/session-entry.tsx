@@ -33,12 +33,12 @@ export function SessionEntry({ draft, offersNextTimer }: SessionEntryProps): Rea
   const { pumpActions } = useStores()
   const submitForm = useSubmit(SESSION_ERROR_MESSAGES)
   const isCompact = useCompactLayout()
-  const [limitedSave, setLimitedSave] = useState<SaveSessionOptions | null>(null)
+  const [refusedSaveOptions, setRefusedSaveOptions] = useState<SaveSessionOptions | null>(null)
 
   function handleSave(options: SaveSessionOptions = {}): void {
     const onSuccess = options.startsNextTimer ? () => router.setParams({ intent: undefined }) : closeScreen
     const error = submitForm(() => pumpActions.saveDraft(options), 'Pump saved', onSuccess)
-    setLimitedSave(error === 'bag_limit' ? options : null)
+    setRefusedSaveOptions(error === 'bag_limit' ? options : null)
   }
 
   const footer = offersNextTimer
@@ -63,10 +63,10 @@ export function SessionEntry({ draft, offersNextTimer }: SessionEntryProps): Rea
       <AmountFields form={draft} onChange={pumpActions.updateDraft} />
       <DestinationFields form={draft} milk={{ kind: 'none' }} onChange={pumpActions.updateDraft} />
       <DetailFields form={draft} onChange={pumpActions.updateDraft} />
-      {limitedSave && (
+      {refusedSaveOptions && (
         <BagLimitSheet
-          onSaveWithoutBags={() => handleSave({ ...limitedSave, isWithoutBags: true })}
-          onClose={() => setLimitedSave(null)}
+          onSaveWithoutBags={() => handleSave({ ...refusedSaveOptions, isWithoutBags: true })}
+          onClose={() => setRefusedSaveOptions(null)}
         />
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x'
 import { StyleSheet } from 'react-native'
 
+import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useTheme } from '@/hooks/use-theme'
 import { TONE_COLORS } from '@/theme/colors'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/layout'
@@ -24,8 +25,10 @@ interface BannerProps {
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, borderRadius: radius.control },
+  content: { flex: 1 },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minWidth: MIN_TOUCH_SIZE, maxWidth: '35%', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  wrappingMessage: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start', paddingTop: spacing.md },
+  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   dismiss: { marginHorizontal: -spacing.md },
 })
 
@@ -33,15 +36,27 @@ export function Banner({ icon, message, tone = 'neutral', action, onDismiss }: B
   const { colors } = useTheme()
   const { foreground, background } = TONE_COLORS[tone]
   const role = tone === 'warning' || tone === 'danger' ? 'alert' : undefined
+  // In a compact layout, the action moves below a message that does not fit on one line beside it.
+  const isWrapping = useCompactLayout() && action !== undefined
   return (
     <Row style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={18} color={foreground} />
-      <Text role={role} variant="bodySmall" weight="medium" color={foreground} style={styles.message}>{message}</Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="bodySmall" weight="bold" color={foreground} align="right">{action.label}</Text>
-        </Touchable>
-      )}
+      <Row isWrapping={isWrapping} style={styles.content}>
+        <Text
+          role={role}
+          variant="bodySmall"
+          weight="medium"
+          color={foreground}
+          style={isWrapping ? styles.wrappingMessage : styles.message}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="bodySmall" weight="bold" color={foreground}>{action.label}</Text>
+          </Touchable>
+        )}
+      </Row>
       {onDismiss && (
         <Touchable aria-label="Dismiss" onPress={onDismiss} style={[styles.action, styles.dismiss]}>
           <Icon icon={X} size={18} color={foreground} />

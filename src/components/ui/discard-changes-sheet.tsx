@@ -23,7 +23,7 @@ export function DiscardChangesSheet({ onDiscard, onClose }: DiscardChangesSheetP
       icon={PencilOff}
       tone="danger"
       title="Discard changes?"
-      message="What you entered here hasn’t been saved yet."
+      message="What you entered isn’t saved yet."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       onConfirm={handleConfirm}

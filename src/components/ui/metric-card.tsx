@@ -20,7 +20,7 @@ interface MetricCardProps {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between', gap: 3, padding: 14 },
+  card: { flex: 1, gap: 3, padding: 14 },
   title: { flexShrink: 1 },
 })
 

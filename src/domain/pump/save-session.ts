@@ -16,7 +16,7 @@ import type { Result } from '@/domain/result'
 export type SaveSessionError = SessionFormError | StoreMilkError | 'no_draft'
 
 export interface SaveSessionOptions {
-  /** Saves the amounts and leaves the milk untracked: the way past the free version's bag limit. */
+  /** Saves the session with a null `destination`, so that the free bag limit does not apply. */
   isWithoutBags?: boolean
   startsNextTimer?: boolean
 }
