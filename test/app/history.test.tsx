@@ -230,7 +230,7 @@ describe('day tags', () => {
 
     await pressControl('checkbox', 'Sick')
 
-    expect(screen.getAllByText(/^Couldn’t save/).at(-1)).toBeOnTheScreen()
+    expect(screen.getByRole('status')).toHaveTextContent(/^Couldn’t save/)
     expect(screen.getByRole('checkbox', { name: 'Sick' })).not.toBeChecked()
   })
 })
