@@ -9,11 +9,11 @@ import type { Bag } from '@/domain/records/bag'
 
 type FeedBags = (bags: readonly Bag[], fedAt?: number) => FeedWholeBagsError | 'write_failed' | null
 
-/** Returns the function behind "Use all" and "Fed". */
-export function useFeedBags(onSuccess: () => void): FeedBags {
+/** Returns the function behind "Use all" and "Fed". With `errorMessages`, a failure shows a toast. */
+export function useFeedBags(onSuccess: () => void, errorMessages?: Record<FeedWholeBagsError, string>): FeedBags {
   const { feedActions } = useStores()
   const { formatVolume } = useFormatter()
-  const submitForm = useSubmit()
+  const submitForm = useSubmit(errorMessages)
 
   return (bags, fedAt) => {
     const bagIds = bags.map(bag => bag.id)

@@ -3,7 +3,6 @@ import { useState } from 'react'
 
 import { countContainers, findInitialTab, getTabContent, stashTabSchema } from '@/domain/stash/stash-list'
 
-import { useBackPress } from './use-back-press'
 import { useBagSelection } from './use-bag-selection'
 import { useNowMs } from './use-clock'
 import { useLog } from './use-log'
@@ -68,8 +67,6 @@ export function useStashView(): StashView {
     endSelection()
     router.setParams({ tab: nextTab })
   }
-
-  useBackPress(isSelecting, endSelection)
 
   return {
     ...content,

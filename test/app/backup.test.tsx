@@ -4,6 +4,7 @@ import { createFailure, createSuccess } from '@/domain/result'
 import { DAY_MS, MINUTE_MS } from '@/domain/time'
 import { MAINTENANCE_DELAY_MS } from '@/stores/subscribers/backup-subscriber'
 import versionOneBackup from '@test/fixtures/backup-v1.json'
+import { pressAndroidBackAfter } from '@test/support/android-back'
 import { advanceTime, launchApp, pressButton } from '@test/support/app'
 import { buildBag, buildBags, buildRunningDraft, buildSession, NOW_MS } from '@test/support/builders'
 import { buildBackupText } from '@test/support/file-contents'
@@ -125,6 +126,14 @@ describe('restore', () => {
     expect(readSessionIds(app)).toEqual(['current'])
   })
 
+  it('returns from the confirmation to the backup screen with Android’s Back', async () => {
+    const app = await launchWithSession('/backup')
+
+    await pressAndroidBackAfter(() => chooseFile(app, BACKUP_TEXT))
+
+    expect(screen.getByRole('heading', { name: 'Backup and restore' })).toBeOnTheScreen()
+  })
+
   it('stays on the backup screen when the picker is cancelled', async () => {
     await launchWithSession('/backup')
 
@@ -244,6 +253,7 @@ describe('automatic backup', () => {
     const app = await launchWithDailyBackup()
     app.services.keyValueStore.setValue('sessions/2027-01', '[{"id":')
     await app.relaunchApp()
+    await screen.findByText(DATA_LOSS_PATTERN)
 
     await pressButton('Review')
     await pressButton('Restore this backup')

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { DAY_MS, HOUR_MS } from '@/domain/time'
 import { enterText, launchApp, pickDateTime, pressButton, pressControl } from '@test/support/app'
-import { buildFrozenBag } from '@test/support/bag-builders'
+import { buildFrozenBag, buildThawedBag } from '@test/support/bag-builders'
 import { buildBag, buildPitcher, NOW_MS } from '@test/support/builders'
 
 /** Returns fridge bags whose ages descend in the order of `volumesMl`. */
@@ -128,6 +128,12 @@ describe('packed bags', () => {
     await launchApp({ path: '/stash?tab=freezer', log: { bags: [buildFrozenBag(), buildBag({ state: 'packed', ...overrides })] } })
 
     expect(screen.getByText('1 bag packed')).toBeOnTheScreen()
+  })
+
+  it('marks a thawed one as both packed and thawed', async () => {
+    await launchApp({ path: '/stash', log: { bags: [buildThawedBag(NOW_MS, { state: 'packed' })] } })
+
+    expect(screen.getByText('Packed, thawed')).toBeOnTheScreen()
   })
 
   it('logs all of them as fed at the chosen time', async () => {

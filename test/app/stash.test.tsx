@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
-import { BackHandler, Platform } from 'react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time'
+import { pressAndroidBackAfter } from '@test/support/android-back'
 import { advanceTime, enterText, launchApp, pickDateTime, pressButton, pressControl } from '@test/support/app'
 import { buildFrozenBag, buildThawedBag } from '@test/support/bag-builders'
 import { buildBag, buildBags, buildPitcher, buildStoppedDraft, NOW_MS } from '@test/support/builders'
@@ -318,13 +318,8 @@ describe('bag selection', () => {
 
   it('ends with Android’s Back', async () => {
     await openStash({ bags: [buildBag()] })
-    const platform = jest.replaceProperty(Platform, 'OS', 'android')
-    const addListener = jest.spyOn(BackHandler, 'addEventListener')
-    await pressButton('Select')
-    platform.restore()
-    const [, handleBackPress] = addListener.mock.lastCall
 
-    await act(async () => handleBackPress())
+    await pressAndroidBackAfter(() => pressButton('Select'))
 
     expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen()
   })

@@ -25,6 +25,14 @@ interface BagRowProps extends Pick<ListRowProps, 'onPress' | 'onLongPress'> {
   selection?: { role: 'checkbox' | 'radio', isChecked: boolean }
 }
 
+/** One badge for both states, because two wrap beside the volume. */
+function StateBadge({ isPacked, isThawed }: { isPacked: boolean, isThawed: boolean }): ReactNode {
+  if (isPacked) {
+    return <Badge tone="accent" label={isThawed ? 'Packed, thawed' : 'Packed'} />
+  }
+  return isThawed && <Badge tone="freezer" label="Thawed" />
+}
+
 /** A `ListGroup` row with a bag's volume, pump time, label and countdown. */
 export function BagRow({ bag, showsLocation, showsPackedBadge = true, selection, ...pressProps }: BagRowProps): ReactNode {
   const formatter = useFormatter()
@@ -44,8 +52,7 @@ export function BagRow({ bag, showsLocation, showsPackedBadge = true, selection,
       title={formatter.formatVolume(bag.remainingMl) + (showsLocation && !isThawed ? ` · ${location.label}` : '')}
       titleAccessory={(
         <>
-          {showsPackedBadge && bag.state === 'packed' && <Badge tone="accent" label="Packed" />}
-          {isThawed && <Badge tone="freezer" label="Thawed" />}
+          <StateBadge isPacked={showsPackedBadge && bag.state === 'packed'} isThawed={isThawed} />
           {isCountdownInline && countdown}
         </>
       )}

@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native'
 import { UnpackButton } from '@/components/daycare/unpack-button'
 import { FEED_ERROR_MESSAGES } from '@/components/feeds/feed-messages'
 import { Button } from '@/components/ui/button'
-import { FieldError } from '@/components/ui/field-error'
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { MilkDrawing } from '@/components/ui/milk-drawing'
@@ -50,21 +49,8 @@ function BagHeading({ bag }: { bag: Bag }): ReactNode {
   )
 }
 
-function FeedButtons({ bag, onUsePart, onDone }: { bag: Bag, onUsePart: () => void, onDone: () => void }): ReactNode {
-  const feedBags = useFeedBags(onDone)
-  const [error, setError] = useState<ReturnType<typeof feedBags>>(null)
-  return (
-    <>
-      <FieldError message={error && error !== 'write_failed' ? FEED_ERROR_MESSAGES[error] : null} />
-      <Row gap="sm">
-        <Button variant="secondary" label="Use part" grow={1} onPress={onUsePart} />
-        <Button label="Use all" grow={1} onPress={() => setError(feedBags([bag]))} />
-      </Row>
-    </>
-  )
-}
-
 export function BagSheet({ bag, onClose }: { bag: Bag, onClose: () => void }): ReactNode {
+  const feedBags = useFeedBags(onClose, FEED_ERROR_MESSAGES)
   const discardBags = useDiscardBags(onClose)
   const hasExpired = isExpired(bag, useNowMs())
   const [openSheet, setOpenSheet] = useState<'move' | 'fed' | null>(null)
@@ -77,7 +63,12 @@ export function BagSheet({ bag, onClose }: { bag: Bag, onClose: () => void }): R
 
   const primaryActions = isPacked
     ? <FedControls bags={[bag]} onDone={onClose}><UnpackButton bags={[bag]} onDone={onClose} /></FedControls>
-    : <FeedButtons bag={bag} onUsePart={() => openRoute('/feed')} onDone={onClose} />
+    : (
+        <Row gap="sm">
+          <Button variant="secondary" label="Use part" grow={1} onPress={() => openRoute('/feed')} />
+          <Button label="Use all" grow={1} onPress={() => feedBags([bag])} />
+        </Row>
+      )
 
   return (
     <Sheet onClose={onClose}>

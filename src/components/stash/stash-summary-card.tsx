@@ -33,7 +33,7 @@ export function StashSummaryCard(): ReactNode {
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
       <Row justify="space-between" isWrapping>
-        <Metric variant={isCompact ? 'metricValue' : 'title'} value={formatVolumeValue(totalMl)} unit={unit} />
+        <Metric variant="title" value={formatVolumeValue(totalMl)} unit={unit} />
         {daysLeft === null && <Button variant="text" size="small" label="Set daily need" onPress={() => setIsSheetOpen(true)} />}
         {daysLeft !== null && (
           <Touchable
