@@ -1,7 +1,1 @@
-import { Redirect } from 'expo-router'
-
-import type { ReactNode } from 'react'
-
-export default function NotFoundRoute(): ReactNode {
-  return <Redirect href="/" />
-}
+export { LandingRedirect as default } from '@/components/navigation/landing-redirect'

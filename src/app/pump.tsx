@@ -1,5 +1,6 @@
-import { Redirect, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 
+import { LandingRedirect } from '@/components/navigation/landing-redirect'
 import { PumpTimer } from '@/components/pump/pump-timer'
 import { SessionEntry } from '@/components/pump/session-entry'
 import { useLog } from '@/hooks/use-log'
@@ -12,7 +13,7 @@ export default function PumpRoute(): ReactNode {
   const draft = useRetainedValue(useLog(log => log.sessionDraft))
 
   if (!draft) {
-    return <Redirect href="/" />
+    return <LandingRedirect />
   }
   return draft.state === 'running'
     ? <PumpTimer draft={draft} />

@@ -2,13 +2,13 @@ import { router } from 'expo-router'
 
 import type { PremiumFeature } from '@/domain/limits'
 
-/** Goes back, or to Home if a link opened this screen directly. */
+/** Goes back, or to the role's first screen if a link opened this screen directly. */
 export function closeScreen(): void {
   if (router.canGoBack()) {
     router.back()
   }
   else {
-    router.replace('/')
+    router.replace('/landing')
   }
 }
 
