@@ -107,10 +107,19 @@ describe('pitcher', () => {
 })
 
 describe('portion into bags', () => {
+  it('bags the remainder by default, so that it cannot age later milk', async () => {
+    const app = await launchWithPitcher('/portion', 250)
+
+    await pressButton('Create 3 bags')
+
+    expect(app.readStoredLog().pitcher).toMatchObject({ volumeMl: 0, state: 'emptied' })
+  })
+
   it('freezes bags of a suggested size and keeps the remainder', async () => {
     const app = await launchWithPitcher('/portion', 200)
 
     await pressControl('radio', '90 ml')
+    await pressControl('radio', 'Keep in pitcher')
     await pressControl('radio', 'Freezer')
     await pressButton('Create 2 bags')
 
@@ -122,8 +131,9 @@ describe('portion into bags', () => {
 
   it('says that a kept remainder shortens the expiry of later milk', async () => {
     const pitcher = buildPitcher([{ volumeMl: 130, pumpedAt: Date.parse('2027-01-13T03:10-05:00') }])
-
     await launchApp({ path: '/portion', log: { pitcher } })
+
+    await pressControl('radio', 'Keep in pitcher')
 
     expect(screen.getByText('Milk you add to it will also expire Sun, Jan 17, 3:10 AM.')).toBeOnTheScreen()
   })

@@ -46,7 +46,7 @@ export function PortionEditor({ pitcher, bags, emptiesPitcher, onFinish }: Porti
   const nowMs = useNowMs()
   const submitForm = useSubmit(PORTION_ERROR_MESSAGES)
   const [isDiscarding, setIsDiscarding] = useState(false)
-  const { control, reset } = useForm({ defaultValues: createPortionForm(pitcher.volumeMl, unit, emptiesPitcher) })
+  const { control, reset } = useForm({ defaultValues: createPortionForm(pitcher.volumeMl, unit) })
   const { isDirty } = useFormState({ control })
   const batches = useController({ control, name: 'batches' }).field
   const remainderAction = useController({ control, name: 'remainderAction' }).field

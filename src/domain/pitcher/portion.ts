@@ -63,9 +63,9 @@ function createBatch(availableMl: number, unit: Unit): Batch {
   return { amount: Math.min(convertToMl(DEFAULT_BAG_SIZE[unit], unit), availableMl), bagCount: null }
 }
 
-/** The location is the fridge, so that a hurried save never gets too long an expiry. */
-export function createPortionForm(pitcherMl: number, unit: Unit, emptiesPitcher: boolean): PortionForm {
-  return { batches: [createBatch(pitcherMl, unit)], remainderAction: emptiesPitcher ? 'bag' : 'keep', location: 'fridge' }
+/** The defaults suit a hurried save: the fridge has the shortest limit, and no remainder ages the next day's milk. */
+export function createPortionForm(pitcherMl: number, unit: Unit): PortionForm {
+  return { batches: [createBatch(pitcherMl, unit)], remainderAction: 'bag', location: 'fridge' }
 }
 
 /** Adds a batch for `remainderMl`, and fixes the counts of the others so that it cannot change them. */
