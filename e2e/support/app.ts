@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 /** Thursday, January 14, 2027 at 2:40 PM in New York. The page's clock runs on from here. */
-export const START_TIME_MS = Date.parse('2027-01-14T14:40:00-05:00')
+const START_TIME_MS = Date.parse('2027-01-14T14:40:00-05:00')
 
 type ControlRole = 'button' | 'radio' | 'switch' | 'tab' | 'checkbox'
 

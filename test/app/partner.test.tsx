@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto'
 
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { BackHandler, Platform, RefreshControl } from 'react-native'
+import { RefreshControl } from 'react-native'
 
 import { createCredentials, formatShareCode } from '@/domain/sharing/credentials'
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time'
+import { pressAndroidBackAfter } from '@test/support/android-back'
 import { advanceTime, enterText, launchApp, pressButton, pressControl } from '@test/support/app'
 import { buildBag, buildRunningDraft, buildSession } from '@test/support/builders'
 import { buildSnapshot } from '@test/support/sharing'
@@ -224,13 +225,8 @@ describe('partner settings', () => {
   it('cancels a change of code with Android’s Back', async () => {
     await launchConnected(buildSnapshot({ todayMl: 440 }))
     await pressButton('Partner settings')
-    const platform = jest.replaceProperty(Platform, 'OS', 'android')
-    const addListener = jest.spyOn(BackHandler, 'addEventListener')
-    await pressButton('Change code')
-    platform.restore()
-    const [, handleBackPress] = addListener.mock.lastCall
 
-    await act(async () => handleBackPress())
+    await pressAndroidBackAfter(() => pressButton('Change code'))
 
     expect(screen.getByText('440 ml')).toBeOnTheScreen()
   })

@@ -1,5 +1,5 @@
 import { isFrozenBag } from '@/domain/records/bag'
-import { isExpired, isExpiringSoon } from '@/domain/stash/expiry'
+import { findFirstToExpire, isExpired, isExpiringSoon } from '@/domain/stash/expiry'
 
 import type { Log } from '@/domain/log/log'
 import type { Bag } from '@/domain/records/bag'
@@ -22,7 +22,5 @@ export function hasFridgeAndFrozenBags(drawableBags: readonly Bag[]): boolean {
 
 /** Returns the first to expire of the `drawableBags` that are not drawn on and expire within 24 hours. */
 export function findSkippedExpiringBag(drawableBags: readonly Bag[], drawnBagIds: readonly string[], nowMs: number): Bag | null {
-  return drawableBags
-    .filter(bag => isExpiringSoon(bag, nowMs) && !drawnBagIds.includes(bag.id))
-    .sort((first, second) => first.expiresAt - second.expiresAt)[0] ?? null
+  return findFirstToExpire(drawableBags.filter(bag => isExpiringSoon(bag, nowMs) && !drawnBagIds.includes(bag.id)))
 }
