@@ -2,6 +2,7 @@ import { countDaysBetween, listDays } from '@/domain/time'
 
 import { computeMean } from './averages'
 
+import type { LineSeries } from './line-chart-layout'
 import type { DayKey, DayRange } from '@/domain/time'
 
 export const MOVING_AVERAGE_DAYS = 7
@@ -47,4 +48,13 @@ export function computeSupplySegments(pumpDays: readonly DayTotal[], range: DayR
       })
       .filter(point => point.day >= range.firstDay))
     .filter(points => points.length > 0)
+}
+
+/** Returns the chart series with the moving average as its line and each day's total as a dot. */
+export function buildSupplySeries(supplySegments: readonly SupplyPoint[][], range: DayRange): LineSeries {
+  return {
+    range,
+    segments: supplySegments.map(points =>
+      points.map(({ day, averageMl, totalMl }) => ({ day, lineMl: averageMl, dotMl: totalMl }))),
+  }
 }

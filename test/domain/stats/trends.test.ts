@@ -1,4 +1,5 @@
-import { findNearestPoint, layOutSupplyChart } from '@/domain/stats/supply-chart-layout'
+import { findNearestPoint, layOutLineChart } from '@/domain/stats/line-chart-layout'
+import { buildSupplySeries } from '@/domain/stats/supply-series'
 import { computeTrends } from '@/domain/stats/trends'
 import { addDays } from '@/domain/time'
 import { completeJob } from '@dev/complete-job'
@@ -84,9 +85,10 @@ describe('computeTrends', () => {
   })
 })
 
-describe('layOutSupplyChart', () => {
+describe('layOutLineChart', () => {
   function layOutChart(totalsMl, unit = 'ml') {
-    return layOutSupplyChart(getTrends({ sessions: buildSessions(totalsMl) }), PLOT_SIZE, unit)
+    const { supplySegments, range } = getTrends({ sessions: buildSessions(totalsMl) })
+    return layOutLineChart(buildSupplySeries(supplySegments, range), PLOT_SIZE, unit)
   }
 
   it.each([
@@ -99,7 +101,7 @@ describe('layOutSupplyChart', () => {
   })
 
   it('centers a single day', () => {
-    expect(layOutChart([800]).points).toMatchObject([{ x: 108, averageY: 0 }])
+    expect(layOutChart([800]).points).toMatchObject([{ x: 108, lineY: 0 }])
   })
 
   it.each([2, 7, 30, 74, 75, 91, 365, 730])('keeps the labels of %i days at least 50 points apart', (dayCount) => {
@@ -113,6 +115,15 @@ describe('layOutSupplyChart', () => {
 
     expect(points).toHaveLength(366)
     expect(points.at(-1).day).toBe('2027-01-13')
+  })
+
+  it('keeps markedDay when it thins the points', () => {
+    const { supplySegments, range } = getTrends({ sessions: buildSessions(repeatValue(700, 730)) })
+    const markedDay = supplySegments[0][1].day
+
+    const { points } = layOutLineChart({ ...buildSupplySeries(supplySegments, range), markedDay }, PLOT_SIZE, 'ml')
+
+    expect(points[1].day).toBe(markedDay)
   })
 
   it('finds the point nearest to a touch', () => {

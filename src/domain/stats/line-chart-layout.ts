@@ -1,8 +1,6 @@
 import { addDays, countDaysBetween, listDays } from '@/domain/time'
 import { convertFromMl, convertToMl } from '@/domain/volume'
 
-import type { SupplyPoint } from './supply-series'
-import type { Trends } from './trends'
 import type { DayKey, DayRange } from '@/domain/time'
 import type { Unit } from '@/domain/volume'
 
@@ -20,18 +18,33 @@ export interface PlotSize {
   height: number
 }
 
-export interface PlotPoint extends SupplyPoint {
+interface SeriesPoint {
+  day: DayKey
+  lineMl: number
+  /** A second value, drawn as a dot unless it is 0. */
+  dotMl?: number
+}
+
+export interface LineSeries {
+  range: DayRange
+  /** The line has a gap between two segments. */
+  segments: SeriesPoint[][]
+  /** The day that has the marker until the user touches another. Defaults to the last point. */
+  markedDay?: DayKey
+}
+
+export interface PlotPoint extends SeriesPoint {
   x: number
-  totalY: number
-  averageY: number
+  dotY: number
+  lineY: number
 }
 
 /** Coordinates are relative to the plot's top left corner. */
-export interface SupplyChartLayout {
+export interface LineChartLayout {
   points: PlotPoint[]
   linePath: string
   areaPath: string
-  /** Strokes of almost no length, which round caps turn into a dot for each day's total. */
+  /** Strokes of almost no length, which round caps turn into a dot for each `dotMl`. */
   dotsPath: string
   /** `amount` is a whole number of the user's unit. */
   volumeTicks: { y: number, amount: number }[]
@@ -67,24 +80,23 @@ function formatCoordinates(x: number, y: number): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`
 }
 
-function buildPaths(segments: readonly PlotPoint[][], height: number): Pick<SupplyChartLayout, `${'line' | 'area' | 'dots'}Path`> {
+function buildPaths(segments: readonly PlotPoint[][], height: number): Pick<LineChartLayout, `${'line' | 'area' | 'dots'}Path`> {
   const paths = segments.map((points) => {
-    const line = `M${points.map(point => formatCoordinates(point.x, point.averageY)).join('L')}h0.1`
+    const line = `M${points.map(point => formatCoordinates(point.x, point.lineY)).join('L')}h0.1`
     return { line, area: `${line}V${height}L${formatCoordinates(points[0]?.x ?? 0, height)}Z` }
   })
   return {
     linePath: paths.map(path => path.line).join(''),
     areaPath: paths.map(path => path.area).join(''),
-    dotsPath: segments.flat().filter(point => point.totalMl > 0).map(point => `M${formatCoordinates(point.x, point.totalY)}h0.1`).join(''),
+    dotsPath: segments.flat().filter(point => point.dotMl).map(point => `M${formatCoordinates(point.x, point.dotY)}h0.1`).join(''),
   }
 }
 
-export function layOutSupplyChart(trends: Trends, { width, height }: PlotSize, unit: Unit): SupplyChartLayout {
-  const { range, supplySegments } = trends
+export function layOutLineChart(series: LineSeries, { width, height }: PlotSize, unit: Unit): LineChartLayout {
+  const { range, markedDay } = series
   const dayCount = countDaysBetween(range.firstDay, range.lastDay) + 1
   const stride = Math.ceil(dayCount / MAX_POINT_COUNT)
-  // An average can exceed every total in the range, because it includes earlier days.
-  const maxMl = supplySegments.flat().reduce((largestMl, point) => Math.max(largestMl, point.totalMl, point.averageMl), 0)
+  const maxMl = series.segments.flat().reduce((largestMl, point) => Math.max(largestMl, point.dotMl ?? 0, point.lineMl), 0)
   const tickAmount = roundUpTickAmount(convertFromMl(maxMl, unit) / 2)
   const pointsPerMl = height / convertToMl(2 * tickAmount, unit)
   const dayTickPrecision = getDayTickPrecision(dayCount)
@@ -93,13 +105,13 @@ export function layOutSupplyChart(trends: Trends, { width, height }: PlotSize, u
     return (countDaysBetween(range.firstDay, day) + 0.5) / dayCount * width
   }
 
-  const segments = supplySegments.map(points => points
-    .filter((_, index) => index % stride === 0 || index === points.length - 1)
+  const segments = series.segments.map(points => points
+    .filter(({ day }, index) => index % stride === 0 || index === points.length - 1 || day === markedDay)
     .map(point => ({
       ...point,
       x: getDayX(point.day),
-      totalY: height - point.totalMl * pointsPerMl,
-      averageY: height - point.averageMl * pointsPerMl,
+      dotY: height - (point.dotMl ?? 0) * pointsPerMl,
+      lineY: height - point.lineMl * pointsPerMl,
     })))
 
   return {
