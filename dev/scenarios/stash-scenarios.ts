@@ -1,7 +1,8 @@
-import { changeBags, changeSettings } from '@/domain/log/log'
+import { changeBags, changeSessions, changeSettings } from '@/domain/log/log'
 import { createBag, moveBag } from '@/domain/stash/bag-lifecycle'
-import { DAY_MS, HOUR_MS } from '@/domain/time'
+import { addDays, DAY_MS, getLocalDayKey, HOUR_MS } from '@/domain/time'
 
+import { createDemoSessions } from './demo-sessions'
 import { createSeededRandom } from './seeded-random'
 
 import type { Scenario } from './scenario'
@@ -43,9 +44,25 @@ function listFrozenBagSpecs(bagCount: number): BagSpec[] {
   })
 }
 
+function createWeaningScenario(dayCount: number, dailyIntakeMl: number): Scenario {
+  return ({ nowMs, updateLog }) => updateLog((log) => {
+    const targetDay = addDays(getLocalDayKey(nowMs, log.settings.dayStartHour), dayCount)
+    return changeSettings(log, { weaningPlan: { targetDay, dailyIntakeMl } })
+  })
+}
+
 /** Each adds to the log, so combine it with `empty` or `demo`. */
 export const STASH_SCENARIOS: Record<string, Scenario> = {
   'daily-need': ({ updateLog }) => updateLog(log => changeSettings(log, { dailyNeedMl: 700 })),
+  'low-daily-need': ({ updateLog }) => updateLog(log => changeSettings(log, { dailyNeedMl: 90, isDailyNeedFixed: true })),
+  'weaning-plan': createWeaningScenario(270, 620),
+  'weaning-plan-short': createWeaningScenario(2, 620),
+  'weaning-plan-high-intake': createWeaningScenario(90, 850),
+  'weaning-plan-past': createWeaningScenario(-3, 620),
+  '620-ml-supply': ({ nowMs, updateLog }) => updateLog((log) => {
+    const sessions = createDemoSessions([addDays(getLocalDayKey(nowMs, 0), -1)], nowMs).slice(0, 4)
+    return changeSessions(log, { added: sessions.map(session => ({ ...session, leftMl: 80, rightMl: 75, destination: null })) })
+  }),
   'fridge-bags': createBagScenario([
     { volumeMl: 100, ageMs: 79.5 * HOUR_MS, location: 'fridge' },
     { volumeMl: 120, ageMs: 51.25 * HOUR_MS, location: 'fridge' },

@@ -16,6 +16,7 @@ test('stash tabs', async ({ app, checkScreen }) => {
   await app.pressControl('radio', 'Expired')
   await checkScreen('stash-expired-empty')
   await app.pressButton(/days of milk left/)
+  await app.pressButton(/^Daily need/)
   await checkScreen('daily-need')
 })
 

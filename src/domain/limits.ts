@@ -8,7 +8,7 @@ export const FREE_HISTORY_DAYS = 30
 export const FREE_BAG_LIMIT = 20
 
 /** What the free version limits or lacks. The upgrade prompt takes one as its `reason`. */
-export const PREMIUM_FEATURES = ['history', 'bags', 'expiry_alerts', 'trends', 'widget', 'app_lock', 'sharing', 'no_ads'] as const
+export const PREMIUM_FEATURES = ['history', 'bags', 'expiry_alerts', 'trends', 'weaning', 'widget', 'app_lock', 'sharing', 'no_ads'] as const
 export type PremiumFeature = typeof PREMIUM_FEATURES[number]
 
 export function getEntitlements(isPremium: boolean): Record<PremiumFeature, boolean> {
@@ -17,6 +17,7 @@ export function getEntitlements(isPremium: boolean): Record<PremiumFeature, bool
     bags: isPremium,
     expiry_alerts: isPremium,
     trends: isPremium,
+    weaning: isPremium,
     widget: isPremium,
     app_lock: isPremium,
     sharing: isPremium,

@@ -36,16 +36,26 @@ describe('days left', () => {
 
     await pressButton('2.0 days')
 
-    expect(screen.getByText(/700\sml lasts 2\.0 days at 350\sml a day/)).toBeOnTheScreen()
     expect(screen.getByText(/average over 3 days of feeds/)).toBeOnTheScreen()
+  })
+
+  it('shows its calculation with the daily need', async () => {
+    await launchApp({ log: buildLogWithFeeds() })
+    await pressButton('2.0 days')
+
+    await pressButton('Daily need')
+
+    expect(screen.getByText(/700\sml lasts 2\.0 days at 350\sml a day/)).toBeOnTheScreen()
   })
 
   it('ignores the feeds with Always use my number', async () => {
     await launchApp({ log: buildLogWithFeeds() })
     await pressButton('2.0 days')
+    await pressButton('Daily need')
 
     await pressControl('switch', 'Always use my number')
     await pressButton('Save')
+    await pressButton('Back')
 
     expect(screen.getByText('1.0 days')).toBeOnTheScreen()
   })

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell'
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart'
 import Check from 'lucide-react-native/icons/check'
 import InfinityIcon from 'lucide-react-native/icons/infinity'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
@@ -16,6 +17,7 @@ const BENEFITS = [
   { icon: InfinityIcon, title: 'Unlimited history and bags' },
   { icon: Bell, title: 'Alerts a day before milk expires' },
   { icon: TrendingUp, title: 'Full supply trends' },
+  { icon: CalendarHeart, title: '“When can I stop?” estimate' },
   { icon: Users, title: 'Partner sharing' },
   { icon: LayoutGrid, title: 'Home screen widget' },
   { icon: Lock, title: 'App lock, and no ads' },

@@ -20,6 +20,7 @@ const REASON_MESSAGES: Record<PremiumFeature, string> = {
   bags: `The free version holds ${FREE_BAG_LIMIT} bags.`,
   expiry_alerts: 'Expiry alerts are part of Premium.',
   trends: 'Supply trends are part of Premium.',
+  weaning: '“When can I stop?” is part of Premium.',
   widget: 'The widget is part of Premium.',
   app_lock: 'App lock is part of Premium.',
   sharing: 'Partner sharing is part of Premium.\nViewing is free for your partner.',

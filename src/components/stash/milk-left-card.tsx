@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import Snowflake from 'lucide-react-native/icons/snowflake'
 import { useState } from 'react'
 
@@ -24,7 +25,7 @@ export function MilkLeftCard(): ReactNode {
         iconColor="freezer"
         title="Milk left"
         caption={`${formatVolume(totalMl)} in ${isAllInBags ? formatCount(bagCount, 'bag') : 'your stash'}`}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => daysLeft === null ? setIsSheetOpen(true) : router.navigate('/forecast')}
       >
         {daysLeft === null
           ? <Text variant="heading" color="accent">Set daily need</Text>

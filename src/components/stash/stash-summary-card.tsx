@@ -1,4 +1,5 @@
-import Info from 'lucide-react-native/icons/info'
+import { router } from 'expo-router'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -21,7 +22,7 @@ import type { ReactNode } from 'react'
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.md },
   compactCard: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  daysLeft: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
+  daysLeft: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE },
 })
 
 export function StashSummaryCard(): ReactNode {
@@ -38,11 +39,11 @@ export function StashSummaryCard(): ReactNode {
         {daysLeft !== null && (
           <Touchable
             aria-label={`${formatNumber(daysLeft, 1)} days of milk left`}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => router.navigate('/forecast')}
             style={styles.daysLeft}
           >
             <Metric variant="heading" value={formatNumber(daysLeft, 1)} unit="days" />
-            <Icon icon={Info} size={16} color="textSecondary" />
+            <Icon icon={ChevronRight} size={18} color="textSecondary" />
           </Touchable>
         )}
       </Row>

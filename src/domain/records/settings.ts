@@ -9,6 +9,15 @@ import type { VolumeRange } from '@/domain/volume-draft'
 export const DAILY_VOLUME_RANGE: VolumeRange = { minMl: 1, maxMl: 5000 }
 export const MAX_DAY_START_HOUR = 8
 
+/** The inputs of "When can I stop?". */
+const weaningPlanSchema = z.object({
+  /** The last day on which the baby should have milk. */
+  targetDay: z.iso.date(),
+  /** Everything that the baby drinks in a day, which can exceed the daily need of a baby who also nurses. */
+  dailyIntakeMl: z.number().min(DAILY_VOLUME_RANGE.minMl).max(DAILY_VOLUME_RANGE.maxMl),
+})
+export type WeaningPlan = z.infer<typeof weaningPlanSchema>
+
 /** Preferences that belong to the log, and so to a backup. The phone's own state is in `Device`. */
 export const settingsSchema = z.object({
   unit: unitSchema,
@@ -21,6 +30,7 @@ export const settingsSchema = z.object({
   isFridgeFirst: z.boolean(),
   areExpiryAlertsEnabled: z.boolean(),
   daycareTargetMl: z.number().positive().max(DAILY_VOLUME_RANGE.maxMl).nullable(),
+  weaningPlan: weaningPlanSchema.nullable().default(null),
   lastSide: sideSchema,
   lastGoalMin: goalMinSchema,
   lastStorageDestination: z.enum(['bag', 'pitcher']),
@@ -37,6 +47,7 @@ export const DEFAULT_SETTINGS: Settings = {
   isFridgeFirst: false,
   areExpiryAlertsEnabled: false,
   daycareTargetMl: null,
+  weaningPlan: null,
   lastSide: 'both',
   lastGoalMin: 20,
   lastStorageDestination: 'bag',

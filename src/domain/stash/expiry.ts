@@ -8,7 +8,7 @@ import type { Bag, BagLocation } from '@/domain/records/bag'
 // days across a clock change are 95 or 97 hours.
 const FRIDGE_LIMIT_MS = 96 * HOUR_MS
 const THAWED_LIMIT_MS = 24 * HOUR_MS
-const FROZEN_LIMIT_MONTHS = { freezer: 6, deep_freezer: 12 }
+export const FROZEN_LIMIT_MONTHS = { freezer: 6, deep_freezer: 12 }
 
 export const EXPIRY_WARNING_MS = 24 * HOUR_MS
 
@@ -23,6 +23,11 @@ export function computeLocationLimit(pumpedAt: number, location: BagLocation): n
     : dayjs(pumpedAt).add(FROZEN_LIMIT_MONTHS[location], 'month').valueOf()
 }
 
+/** Returns the expiry of frozen milk that is thawed at `thawedAt`. */
+export function computeThawedLimit(frozenExpiresAt: number, thawedAt: number): number {
+  return Math.min(frozenExpiresAt, thawedAt + THAWED_LIMIT_MS)
+}
+
 /** Replays a bag's moves. A move dated at or after the expiry of that time has no effect. */
 export function computeExpiresAt(bag: Pick<Bag, 'pumpedAt' | 'location' | 'previousLocations'>): number {
   const { pumpedAt, location, previousLocations } = bag
@@ -34,7 +39,7 @@ export function computeExpiresAt(bag: Pick<Bag, 'pumpedAt' | 'location' | 'previ
     }
     const nextLocation = previousLocations[index + 1]?.location ?? location
     if (nextLocation === 'fridge') {
-      return Math.min(expiresAt, movedAt + THAWED_LIMIT_MS)
+      return computeThawedLimit(expiresAt, movedAt)
     }
     expiresAt = computeLocationLimit(pumpedAt, nextLocation)
   }
