@@ -95,3 +95,14 @@ test.describe('Home at 320 by 568', () => {
     expect(startBox.y - bannerBox.y).toBeGreaterThan(200)
   })
 })
+
+for (const width of [320, 360, 375, 390]) {
+  test(`the longest time since the last pump is not truncated at width ${width}`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height: 740 })
+    await app.openApp('demo')
+
+    await page.clock.fastForward('17:24:00')
+
+    expect(await app.getText('20h 44m ago').evaluate(node => node.scrollWidth - node.clientWidth)).toBe(0)
+  })
+}

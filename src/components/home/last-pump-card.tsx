@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import Clock from 'lucide-react-native/icons/clock'
+import { useWindowDimensions } from 'react-native'
 
 import { Metric } from '@/components/ui/metric'
 import { MetricCard } from '@/components/ui/metric-card'
@@ -14,6 +15,20 @@ import { useLog } from '@/hooks/use-log'
 
 import type { ReactNode } from 'react'
 
+// At full size, "3h 20m ago" fits the card on every regular layout, and "23h 48m ago" only from this window width.
+const MIN_LONG_DURATION_WIDTH = 390
+const MAX_SHORT_DURATION_LENGTH = 6
+
+function TimeSincePump({ elapsedMs }: { elapsedMs: number }): ReactNode {
+  const { width } = useWindowDimensions()
+  if (elapsedMs < MINUTE_MS) {
+    return <Metric value="Just now" />
+  }
+  const durationText = formatDuration(elapsedMs)
+  const isTooWide = durationText.length > MAX_SHORT_DURATION_LENGTH && width < MIN_LONG_DURATION_WIDTH
+  return <Metric variant={isTooWide ? 'heading' : 'metricValue'} value={durationText} unit="ago" />
+}
+
 export function LastPumpCard(): ReactNode {
   const { formatTime, formatVolume } = useFormatter()
   const nowMs = useNowMs()
@@ -25,7 +40,6 @@ export function LastPumpCard(): ReactNode {
       <MetricCard icon={Clock} title="Last pump" caption="Ready when you are"><Text variant="heading">None yet</Text></MetricCard>
     )
   }
-  const elapsedMs = nowMs - session.startedAt
   return (
     <MetricCard
       icon={Clock}
@@ -33,7 +47,7 @@ export function LastPumpCard(): ReactNode {
       caption={`${formatTime(session.startedAt, session.utcOffsetMinutes)} · ${formatVolume(getSessionTotalMl(session))}`}
       onPress={() => router.navigate({ pathname: '/session', params: { sessionId: session.id } })}
     >
-      {elapsedMs < MINUTE_MS ? <Metric value="Just now" /> : <Metric value={formatDuration(elapsedMs)} unit="ago" />}
+      <TimeSincePump elapsedMs={nowMs - session.startedAt} />
     </MetricCard>
   )
 }
