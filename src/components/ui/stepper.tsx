@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { COMPACT_FONT_SCALE } from '@/theme/typography'
 
@@ -13,6 +13,8 @@ import type { ReactNode } from 'react'
 interface StepperProps {
   /** Completes the buttons' labels: "Increase goal". */
   label: string
+  /** A line above the value, where no row title names it. */
+  caption?: string
   value: number
   valueText?: string
   min: number
@@ -21,22 +23,25 @@ interface StepperProps {
   onChange: (value: number) => void
 }
 
+const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const
+
 const styles = StyleSheet.create({
-  value: { minWidth: 60 },
+  value: { flexShrink: 1, minWidth: 60 },
 })
 
-export function Stepper({ label, value, valueText, min, max, step = 1, onChange }: StepperProps): ReactNode {
+export function Stepper({ label, caption, value, valueText, min, max, step = 1, onChange }: StepperProps): ReactNode {
   return (
-    <Row gap="xs">
+    <Row gap="xs" justify="space-between">
       <IconButton
         icon={Minus}
         label={`Decrease ${label}`}
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(value - step, min))}
       />
-      <Text aria-live="polite" weight="semibold" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.value}>
-        {valueText ?? value}
-      </Text>
+      <View style={styles.value}>
+        {caption ? <Text {...TEXT_PROPS} variant="bodySmall" color="textSecondary">{caption}</Text> : null}
+        <Text {...TEXT_PROPS} aria-live="polite" weight="semibold">{valueText ?? value}</Text>
+      </View>
       <IconButton
         icon={Plus}
         label={`Increase ${label}`}
