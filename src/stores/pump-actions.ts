@@ -6,6 +6,7 @@ import {
   createRunningDraft,
   getRunningDraft,
   stopTimer,
+  togglePowerPump,
   toggleTimerPause,
 } from '@/domain/pump/timer'
 import { createFailure, createSuccess } from '@/domain/result'
@@ -24,6 +25,7 @@ export interface PumpActions {
   startManualDraft: (presets?: Partial<SessionForm>) => void
   updateDraft: (changes: Partial<SessionDraft>) => void
   togglePause: () => void
+  togglePowerPump: () => void
   correctStart: (clockMs: number) => WriteResult<'start_in_future' | 'no_draft'>
   keepTimerRunning: () => void
   stopTimer: () => void
@@ -63,6 +65,7 @@ export function createPumpActions(
     updateDraft: changes =>
       logStore.writeDraft(log => log.sessionDraft ? { ...log, sessionDraft: { ...log.sessionDraft, ...changes } } : log),
     togglePause: () => updateTimer(toggleTimerPause),
+    togglePowerPump: () => updateTimer(togglePowerPump),
     correctStart,
     keepTimerRunning: () => updateTimer((draft, nowMs) => ({ ...draft, keptRunningAt: nowMs })),
     stopTimer: () => updateTimer(stopTimer),

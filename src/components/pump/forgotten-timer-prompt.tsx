@@ -11,7 +11,14 @@ import { Sheet } from '@/components/ui/sheet'
 import { formatMinutes } from '@/domain/format/quantity'
 import { findForgottenEndError } from '@/domain/pump/save-session'
 import { resolveEndTime } from '@/domain/pump/session-time'
-import { computeElapsedMs, computeGoalAt, computeTimerLimitAt, getRunningDraft, proposeEndTime } from '@/domain/pump/timer'
+import {
+  computeElapsedMs,
+  computeGoalAt,
+  computeProgramEndAt,
+  computeTimerLimitAt,
+  getRunningDraft,
+  proposeEndTime,
+} from '@/domain/pump/timer'
 import { getLocalDayKey } from '@/domain/time'
 import { useNowMs, useTick } from '@/hooks/use-clock'
 import { useCompactLayout } from '@/hooks/use-compact-layout'
@@ -23,6 +30,14 @@ import { getSessionErrorMessage } from './session-messages'
 
 import type { SessionDraft } from '@/domain/records/session-draft'
 import type { ReactNode } from 'react'
+
+function describeDuration(draft: SessionDraft, endedAt: number): string {
+  const durationText = formatMinutes(computeElapsedMs(draft, endedAt))
+  if (endedAt === computeProgramEndAt(draft)) {
+    return `${durationText}, power pump`
+  }
+  return endedAt === computeGoalAt(draft) ? `${durationText}, your goal` : durationText
+}
 
 function ForgottenTimerSheet({ draft }: { draft: SessionDraft }): ReactNode {
   const { pumpActions } = useStores()
@@ -36,7 +51,6 @@ function ForgottenTimerSheet({ draft }: { draft: SessionDraft }): ReactNode {
   const error = findForgottenEndError(draft, endedAt, nowMs)
   const isStartedToday = getLocalDayKey(draft.startedAt, 0) === getLocalDayKey(nowMs, 0)
   const startText = isStartedToday ? formatTime(draft.startedAt) : formatInlineDateTime(draft.startedAt)
-  const durationText = formatMinutes(computeElapsedMs(draft, endedAt)) + (endedAt === computeGoalAt(draft) ? ', your goal' : '')
 
   function handleSetEndTime(): void {
     if (pumpActions.saveForgottenTimer(endedAt).ok) {
@@ -57,7 +71,7 @@ function ForgottenTimerSheet({ draft }: { draft: SessionDraft }): ReactNode {
         <DateTimeRow
           icon={isCompact ? undefined : Clock}
           title="Ended at"
-          subtitle={error ? undefined : durationText}
+          subtitle={error ? undefined : describeDuration(draft, endedAt)}
           mode="time"
           value={formatTime(endedAt)}
           valueMs={endedAt}

@@ -4,7 +4,7 @@ import { createFailure, createSuccess } from '@/domain/result'
 import { getFormTotalMl, validateSessionForm } from './session-form'
 import { findSessionTimeError } from './session-time'
 import { getMilkPumpedAt, storeSessionMilk } from './store-milk'
-import { createRunningDraft, getRunningDraft, isTimerPaused, stopTimer, toggleTimerPause } from './timer'
+import { createRunningDraft, endTimer, getRunningDraft } from './timer'
 
 import type { SessionFormError } from './session-form'
 import type { SessionTimeError } from './session-time'
@@ -68,8 +68,7 @@ export function saveForgottenTimer(log: Log, endedAt: number, nowMs: number): Re
   if (timeError) {
     return createFailure(timeError)
   }
-  // Resuming first keeps the chosen end, where a paused timer would end at its pause.
-  const form = stopTimer(isTimerPaused(draft) ? toggleTimerPause(draft, nowMs) : draft, endedAt)
+  const form = endTimer(draft, endedAt)
   // An invalid amount must not block the save. Its text stays in the edit draft.
   const amounts = getFormTotalMl(form) === null ? { leftAmount: 0, rightAmount: 0 } : {}
   const validation = validateSessionForm({ ...form, ...amounts, destination: null }, nowMs)

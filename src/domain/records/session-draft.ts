@@ -20,12 +20,19 @@ export const sessionFormSchema = sessionSchema
   })
 export type SessionForm = z.infer<typeof sessionFormSchema>
 
+/** The power pump program was at `positionMs` at `anchoredAt`. It advances from there while enabled and not paused. */
+const powerPumpSchema = z.object({ isEnabled: z.boolean(), positionMs: z.int().nonnegative(), anchoredAt: instantSchema })
+export type PowerPump = z.infer<typeof powerPumpSchema>
+
+export const DEFAULT_POWER_PUMP: PowerPump = { isEnabled: false, positionMs: 0, anchoredAt: 0 }
+
 /** The one session that is running, or stopped and not yet saved. */
 export const sessionDraftSchema = sessionFormSchema.extend({
   state: z.enum(['running', 'draft']),
-  /** `endedAt` is null while the timer is paused. */
+  /** Includes the rests before `powerPump.anchoredAt`. `endedAt` is null while the timer is paused. */
   pauses: z.array(z.object({ startedAt: instantSchema, endedAt: instantSchema.nullable() })),
-  /** When the user last answered the forgotten-timer prompt with "Keep running". */
+  /** When the user last answered the forgotten-timer prompt with "Keep running", or switched the program off. */
   keptRunningAt: instantSchema.nullable(),
+  powerPump: powerPumpSchema.default(DEFAULT_POWER_PUMP),
 })
 export type SessionDraft = z.infer<typeof sessionDraftSchema>

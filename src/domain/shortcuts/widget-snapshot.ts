@@ -1,5 +1,9 @@
+import { createFormatter } from '@/domain/format/formatter'
 import { getEntitlements } from '@/domain/limits'
-import { isTimerPaused } from '@/domain/pump/timer'
+import { PHASE_LABELS, PROGRAM_END_TEXT } from '@/domain/pump/phase-text'
+import { listPhaseChanges } from '@/domain/pump/power-pump'
+import { getRunningProgram, isTimerPaused } from '@/domain/pump/timer'
+import { getLocalDayKey } from '@/domain/time'
 
 import { START_LINK } from './start-request'
 import { createWidgetText, listTextChangeTimes } from './widget-timeline'
@@ -10,7 +14,7 @@ import type { Log } from '@/domain/log/log'
 import type { Device } from '@/domain/records/device'
 import type { SessionDraft } from '@/domain/records/session-draft'
 
-type TimerStatus = 'idle' | 'running' | 'paused' | 'stopped'
+type TimerStatus = 'idle' | 'running' | 'power_pump' | 'paused' | 'stopped'
 
 /** Everything that a snapshot depends on. A keystroke in a draft changes none of these values. */
 export interface WidgetInput extends TimelineInput {
@@ -29,6 +33,7 @@ export interface WidgetSnapshot {
 const TIMER_TEXTS: Record<TimerStatus, { buttonLabel: string, tileLabel: string, caption?: string }> = {
   idle: { buttonLabel: 'Start', tileLabel: 'Start Pump' },
   running: { buttonLabel: 'Open timer', tileLabel: 'Pumping', caption: 'Pumping now' },
+  power_pump: { buttonLabel: 'Open timer', tileLabel: 'Power pump' },
   paused: { buttonLabel: 'Open timer', tileLabel: 'Paused', caption: 'Timer paused' },
   stopped: { buttonLabel: 'Finish pump', tileLabel: 'Finish pump', caption: 'Pump not saved' },
 }
@@ -45,6 +50,9 @@ function getTimerStatus(draft: SessionDraft | null): TimerStatus {
   if (draft.state === 'draft') {
     return 'stopped'
   }
+  if (getRunningProgram(draft)) {
+    return 'power_pump'
+  }
   return isTimerPaused(draft) ? 'paused' : 'running'
 }
 
@@ -54,6 +62,7 @@ export function selectWidgetInput(log: Log, device: Device, locale: Locale): Wid
     unit: log.settings.unit,
     dayStartHour: log.settings.dayStartHour,
     timerStatus: getTimerStatus(log.sessionDraft),
+    runningProgram: getRunningProgram(log.sessionDraft),
     isEntitled: getEntitlements(device.isPremium).widget,
     areAmountsHidden: device.isLockEnabled,
     locale,
@@ -61,7 +70,16 @@ export function selectWidgetInput(log: Log, device: Device, locale: Locale): Wid
 }
 
 export function createTileState(timerStatus: TimerStatus): WidgetSnapshot['tile'] {
-  return { label: TIMER_TEXTS[timerStatus].tileLabel, isActive: timerStatus === 'running' || timerStatus === 'paused' }
+  return { label: TIMER_TEXTS[timerStatus].tileLabel, isActive: timerStatus !== 'idle' && timerStatus !== 'stopped' }
+}
+
+function createProgramCaption({ runningProgram, locale, unit }: WidgetInput, nowMs: number): string | null {
+  if (!runningProgram) {
+    return null
+  }
+  const { formatTime } = createFormatter(locale, unit, getLocalDayKey(nowMs, 0))
+  const [change] = listPhaseChanges(runningProgram, nowMs)
+  return change ? `${PHASE_LABELS[change.endingPhase.kind]} until ${formatTime(change.dueAt)}` : PROGRAM_END_TEXT
 }
 
 export function createWidgetSnapshot(input: WidgetInput, nowMs: number): WidgetSnapshot {
@@ -71,7 +89,7 @@ export function createWidgetSnapshot(input: WidgetInput, nowMs: number): WidgetS
 
   function createEntry(startsAt: number): WidgetEntry {
     const text = createWidgetText(input, startsAt)
-    return { ...text, startsAt, caption: caption ?? text.caption }
+    return { ...text, startsAt, caption: createProgramCaption(input, startsAt) ?? caption ?? text.caption }
   }
 
   if (!input.isEntitled) {

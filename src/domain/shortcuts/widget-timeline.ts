@@ -1,5 +1,6 @@
 import { createFormatter } from '@/domain/format/formatter'
 import { findLastSession, getSessionDay, listSessionsInRange } from '@/domain/log/queries'
+import { listPhaseChanges } from '@/domain/pump/power-pump'
 import { computeTodayTotalMl } from '@/domain/pump/today-total'
 import { addDays, DAY_MS, getDayStartMs, getLocalDayKey, listDays } from '@/domain/time'
 
@@ -7,11 +8,13 @@ import type { Formatter } from '@/domain/format/formatter'
 import type { Locale } from '@/domain/format/locale'
 import type { Log } from '@/domain/log/log'
 import type { Session } from '@/domain/records/session'
+import type { PowerPump } from '@/domain/records/session-draft'
 import type { Settings } from '@/domain/records/settings'
 
 export interface TimelineInput extends Pick<Log, 'sessions'>, Pick<Settings, 'unit' | 'dayStartHour'> {
   locale: Locale
   areAmountsHidden: boolean
+  runningProgram: PowerPump | null
 }
 
 /** The widget's three lines: "Today", "520 ml", "Last pump 11:30 AM". */
@@ -53,8 +56,8 @@ export function createWidgetText(input: TimelineInput, nowMs: number): WidgetTex
   }
 }
 
-/** Returns, in ascending order, every instant after `nowMs` at which `createWidgetText` can change its result. */
-export function listTextChangeTimes({ sessions, dayStartHour }: TimelineInput, nowMs: number): number[] {
+/** Returns, in ascending order, every instant after `nowMs` at which the widget's text can change. */
+export function listTextChangeTimes({ sessions, dayStartHour, runningProgram }: TimelineInput, nowMs: number): number[] {
   const today = getLocalDayKey(nowMs, dayStartHour)
   const range = { firstDay: addDays(today, -TIMELINE_MARGIN_DAYS), lastDay: addDays(today, TIMELINE_MARGIN_DAYS) }
   const lastStartedAt = findLastSession(sessions, nowMs)?.startedAt ?? nowMs
@@ -62,8 +65,9 @@ export function listTextChangeTimes({ sessions, dayStartHour }: TimelineInput, n
     .filter(({ startedAt }) => startedAt >= lastStartedAt)
     .flatMap(({ startedAt }) => [startedAt, startedAt + DAY_MS])
   const dayStartTimes = listDays(range).map(day => getDayStartMs(day, dayStartHour))
+  const phaseChangeTimes = runningProgram ? listPhaseChanges(runningProgram, nowMs).map(({ dueAt }) => dueAt) : []
 
-  return [...new Set([...sessionTimes, ...dayStartTimes])]
+  return [...new Set([...sessionTimes, ...dayStartTimes, ...phaseChangeTimes])]
     .filter(instantMs => instantMs > nowMs)
     .sort((first, second) => first - second)
 }

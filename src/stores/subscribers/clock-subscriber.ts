@@ -1,5 +1,6 @@
-import { computeElapsedMs, getRunningDraft, isTimerPaused } from '@/domain/pump/timer'
-import { MINUTE_MS, SECOND_MS } from '@/domain/time'
+import { getRunningDraft, isTimerPaused } from '@/domain/pump/timer'
+import { computeTickDelayMs } from '@/domain/pump/timer-display'
+import { MINUTE_MS } from '@/domain/time'
 
 import { combineSubscriptions, subscribeToForeground } from './subscription'
 
@@ -14,9 +15,7 @@ export function startClockSubscriber({ clockStore, logStore }: Stores, { appLife
   function scheduleTick(): void {
     const nowMs = Date.now()
     const draft = getRunningDraft(logStore.getState().log.sessionDraft)
-    const delayMs = draft && !isTimerPaused(draft)
-      ? SECOND_MS - computeElapsedMs(draft, nowMs) % SECOND_MS
-      : MINUTE_MS - nowMs % MINUTE_MS
+    const delayMs = draft && !isTimerPaused(draft) ? computeTickDelayMs(draft, nowMs) : MINUTE_MS - nowMs % MINUTE_MS
     clearTimeout(timeout)
     timeout = setTimeout(handleTick, delayMs)
   }

@@ -1,8 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
+import { createFormatter } from '@/domain/format/formatter'
 import { listPastExpiryAlerts, listScheduledBagAlerts } from '@/domain/notifications/expiry-alerts'
 import { planNotifications } from '@/domain/notifications/plan-notifications'
 import { planOngoingNotification } from '@/domain/notifications/timer-notifications'
+import { getLocalDayKey } from '@/domain/time'
 import { createNotificationScheduler } from '@/stores/notification-scheduler'
 
 import { combineSubscriptions, subscribeToForeground } from './subscription'
@@ -18,7 +20,9 @@ function listPlanInputs({ deviceStore, logStore, reminderStore }: Stores): unkno
   const { reminder, sessions, bags, pitcher, settings, sessionDraft: draft } = logStore.getState().log
   const { permissionState, testDueAt } = reminderStore.getState()
   const { isPremium } = deviceStore.getState()
-  const timerInputs = draft ? [draft.state, draft.startedAt, draft.pauses, draft.goalMin, draft.keptRunningAt] : []
+  const timerInputs = draft
+    ? [draft.state, draft.startedAt, draft.pauses, draft.goalMin, draft.keptRunningAt, draft.powerPump]
+    : []
   return [reminder, sessions, bags, pitcher, settings, permissionState, testDueAt, isPremium, ...timerInputs]
 }
 
@@ -47,7 +51,7 @@ async function updateSchedule(stores: Stores, scheduler: NotificationScheduler, 
 
 /** Applies the whole plan at launch and on foreground, and its changed entries when its inputs change. */
 export function startNotificationSubscriber(stores: Stores, { appLifecycle, notifier }: Services): Unsubscribe {
-  const { deviceStore, logStore, reminderStore } = stores
+  const { deviceStore, localeStore, logStore, reminderStore } = stores
   const scheduler = createNotificationScheduler(notifier)
   let planInputs = listPlanInputs(stores)
   let appliedPermissionState: PermissionState | null = null
@@ -64,7 +68,10 @@ export function startNotificationSubscriber(stores: Stores, { appLifecycle, noti
       appliedPermissionState = permissionState
     }
     await updateSchedule(stores, scheduler, permissionState)
-    await notifier.setOngoingNotification(planOngoingNotification(logStore.getState().log.sessionDraft, Date.now()))
+    const { sessionDraft, settings } = logStore.getState().log
+    const nowMs = Date.now()
+    const formatter = createFormatter(localeStore.getState(), settings.unit, getLocalDayKey(nowMs, 0))
+    await notifier.setOngoingNotification(planOngoingNotification(sessionDraft, nowMs, formatter))
   }
 
   function handleStateChange(): void {
