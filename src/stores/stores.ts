@@ -6,6 +6,7 @@ import { createBagActions } from './bag-actions'
 import { createCoreStores } from './core-stores'
 import { createExportStore } from './export-store'
 import { createFeedActions } from './feed-actions'
+import { createImportStore } from './import-store'
 import { createLockStore } from './lock-store'
 import { createPartnerStore } from './partner-store'
 import { createPitcherActions } from './pitcher-actions'
@@ -22,6 +23,7 @@ import type { BagActions } from './bag-actions'
 import type { CoreStores } from './core-stores'
 import type { ExportStore } from './export-store'
 import type { FeedActions } from './feed-actions'
+import type { ImportStore } from './import-store'
 import type { LockStore } from './lock-store'
 import type { PartnerStore } from './partner-store'
 import type { PitcherActions } from './pitcher-actions'
@@ -46,6 +48,7 @@ export interface Stores extends CoreStores {
   tagActions: TagActions
   backupStore: BackupStore
   exportStore: ExportStore
+  importStore: ImportStore
   lockStore: LockStore
   partnerStore: PartnerStore
   premiumStore: PremiumStore
@@ -70,6 +73,7 @@ export function createStores(services: Services): Result<Stores, 'newer_format'>
     tagActions: createTagActions(core),
     backupStore: createBackupStore(core, services),
     exportStore: createExportStore(core, services),
+    importStore: createImportStore(core, services),
     lockStore: createLockStore(core, services),
     partnerStore: createPartnerStore(core, services),
     premiumStore: createPremiumStore(core, services),

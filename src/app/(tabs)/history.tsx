@@ -41,6 +41,9 @@ export default function HistoryRoute(): ReactNode {
         emptyState={(
           <EmptyState container="bottle" title={`No ${kind}s yet`} message={`Every ${kind} you log shows up here, with each day’s total.`}>
             <Button icon={Plus} label={`Log a ${kind}`} onPress={addRecord} />
+            {kind === 'pump' && (
+              <Button variant="text" label="Import from another app" onPress={() => router.navigate('/import')} />
+            )}
           </EmptyState>
         )}
       />

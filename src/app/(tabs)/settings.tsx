@@ -2,6 +2,7 @@ import Constants from 'expo-constants'
 import { router } from 'expo-router'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Eye from 'lucide-react-native/icons/eye'
+import FileInput from 'lucide-react-native/icons/file-input'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
@@ -37,6 +38,7 @@ export default function SettingsRoute(): ReactNode {
       <Section title="Your data">
         <ListGroup>
           <ListRow icon={FileSpreadsheet} tone="fridge" title="Export CSV" onPress={() => router.navigate('/export')} />
+          <ListRow icon={FileInput} tone="accent" title="Import pumps" onPress={() => router.navigate('/import')} />
           <BackupRow />
           <SharingRow />
           <AppLockRow />

@@ -28,6 +28,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="portion" options={formOptions} />
           <Stack.Screen name="backup" />
           <Stack.Screen name="export" />
+          <Stack.Screen name="import" />
           <Stack.Screen name="pitcher" />
           <Stack.Screen name="reminders" />
           <Stack.Screen name="sharing" />

@@ -2,6 +2,7 @@ import { listMonthKeys } from '@/domain/log/monthly-collection'
 import { listMonthKeysInRange } from '@/domain/log/queries'
 import { getLocalDayKey } from '@/domain/time'
 
+import { getCoveredRange } from './covered-range'
 import { createExportTable } from './csv-tables'
 import { formatCells, serializeHeader, serializeRows } from './csv-writer'
 
@@ -71,18 +72,15 @@ export function* createExportPreview(log: Log, request: ExportRequest, context: 
   yield* visitRows(monthRows => rowsByMonth.push(monthRows))
 
   const rows = rowsByMonth.flat()
-  // After travel across the date line, a later record can belong to an earlier day.
-  const days = [...new Set(rows.map(row => row.day))].sort()
-  const firstDay = days[0]
-  const lastDay = days.at(-1)
-  if (!firstDay || !lastDay) {
+  const coveredRange = getCoveredRange(rows)
+  if (!coveredRange) {
     return null
   }
   return {
     dataset: request.dataset,
     fileName,
     rowCount: rows.length,
-    coveredRange: { firstDay, lastDay },
+    coveredRange,
     columnNames: format.columns.map(column => column.name),
     rows: rows.slice(-PREVIEW_ROW_COUNT).map(row => ({ id: row.id, cells: formatCells(row.getValues(), format) })),
   }

@@ -25,6 +25,11 @@ const LINE_BREAK = '\r\n'
 // removing one apostrophe from a matching cell always gives the typed text.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/
 
+/** Returns the typed text of a cell that `serializeRows` may have escaped. */
+export function unescapeFormula(cellText: string): string {
+  return cellText.startsWith('\'') && FORMULA_PATTERN.test(cellText) ? cellText.slice(1) : cellText
+}
+
 function formatAmount(volumeMl: number, { unit, decimalSeparator }: CsvFormat): string {
   return String(Number(convertFromMl(volumeMl, unit).toFixed(2))).replace('.', decimalSeparator)
 }

@@ -2,6 +2,7 @@ import { tagSchema } from '@/domain/records/day-tag'
 import { createFailure, createSuccess } from '@/domain/result'
 
 import type { Log } from '@/domain/log/log'
+import type { DayTag } from '@/domain/records/day-tag'
 import type { Result } from '@/domain/result'
 import type { DayKey } from '@/domain/time'
 
@@ -21,24 +22,36 @@ export function listKnownTags(dayTags: Log['dayTags']): string[] {
   return [...new Set([...PRESET_TAGS, ...dayTags.flatMap(dayTag => dayTag.tags).reverse()])]
 }
 
-function setDayTags(log: Log, day: DayKey, tags: string[]): Log {
-  const dayTags = log.dayTags
-    .filter(dayTag => dayTag.date !== day)
-    .concat(tags.length > 0 ? [{ date: day, tags }] : [])
-    .sort((first, second) => first.date < second.date ? -1 : 1)
-  return { ...log, dayTags }
+export function normalizeTag(text: string): string {
+  return text.trim().replace(/\s+/g, ' ')
 }
 
-/** Tags `day` with `text`. A text that matches a known tag in any letter case takes that tag's spelling. */
-export function addDayTag(log: Log, day: DayKey, text: string): Result<Log, 'invalid_tag'> {
-  const typedTag = text.trim().replace(/\s+/g, ' ')
-  if (!tagSchema.safeParse(typedTag).success) {
-    return createFailure('invalid_tag')
+/** Adds `additions` to `dayTags`. A tag that matches a known one in any letter case takes that tag's spelling. */
+export function mergeDayTags(dayTags: Log['dayTags'], additions: readonly DayTag[]): DayTag[] {
+  const spellings = new Map(listKnownTags(dayTags).reverse().map(tag => [tag.toLowerCase(), tag]))
+  const tagsByDay = new Map(dayTags.map(({ date, tags }) => [date, new Set(tags)]))
+  for (const { date, tags } of additions) {
+    for (const addedTag of tags) {
+      const tag = spellings.get(addedTag.toLowerCase()) ?? addedTag
+      spellings.set(tag.toLowerCase(), tag)
+      tagsByDay.set(date, (tagsByDay.get(date) ?? new Set<string>()).add(tag))
+    }
   }
-  const tag = listKnownTags(log.dayTags).find(knownTag => knownTag.toLowerCase() === typedTag.toLowerCase()) ?? typedTag
-  return createSuccess(setDayTags(log, day, [...new Set([...listDayTags(log.dayTags, day), tag])]))
+  return [...tagsByDay]
+    .map(([date, tags]) => ({ date, tags: [...tags] }))
+    .sort((first, second) => first.date < second.date ? -1 : 1)
+}
+
+export function addDayTag(log: Log, day: DayKey, text: string): Result<Log, 'invalid_tag'> {
+  const tag = normalizeTag(text)
+  return tagSchema.safeParse(tag).success
+    ? createSuccess({ ...log, dayTags: mergeDayTags(log.dayTags, [{ date: day, tags: [tag] }]) })
+    : createFailure('invalid_tag')
 }
 
 export function removeDayTag(log: Log, day: DayKey, removedTag: string): Log {
-  return setDayTags(log, day, listDayTags(log.dayTags, day).filter(tag => tag !== removedTag))
+  const dayTags = log.dayTags
+    .map(dayTag => dayTag.date === day ? { date: day, tags: dayTag.tags.filter(tag => tag !== removedTag) } : dayTag)
+    .filter(dayTag => dayTag.tags.length > 0)
+  return { ...log, dayTags }
 }
