@@ -10,7 +10,7 @@ import type { PowerPump, SessionDraft } from '@/domain/records/session-draft'
 import type { Settings } from '@/domain/records/settings'
 import type { Result } from '@/domain/result'
 
-export const DEFAULT_DURATION_MIN = 20
+const DEFAULT_DURATION_MIN = 20
 // The program is as long as the default timer limit, so its last alert and the prompt would otherwise coincide.
 const PROGRAM_GRACE_PERIOD_MS = 10 * MINUTE_MS
 
