@@ -4,6 +4,8 @@ import { scrollToEnd } from '../support/scrolling'
 test('forecast', async ({ app, checkScreen }) => {
   await app.openApp('demo', '/forecast')
   await checkScreen('forecast')
+  await scrollToEnd(app.getText(/^Freezing the others/))
+  await checkScreen('forecast-freeze-list')
   await app.pressButton('Freeze these')
   await checkScreen('forecast-frozen')
 })

@@ -20,7 +20,7 @@ function describeLosses({ dayCount, lostMl, thawLossMl }: StashForecast, daysLef
     ? `Your stash holds ${formatter.formatNumber(daysLeft, 1)} days of milk, but some would expire before it’s fed.`
     : 'A little of your milk would expire before it’s fed.'
   return thawLossMl > 0
-    ? `${comparison} ${formatter.formatVolume(thawLossMl)} is left over from bags too big to finish within 24 hours of thawing.`
+    ? `${comparison} That includes ${formatter.formatVolume(thawLossMl)} from bags too big to finish within 24 hours of thawing.`
     : comparison
 }
 

@@ -40,12 +40,15 @@ function LossRow({ item, onOpenBag }: { item: LossItem, onOpenBag: (bagId: strin
   const { loss: { bag, volumeMl }, sectionTitle, isFirst, isLast } = item
   const { formatVolume } = useFormatter()
   const pitcher = useLog(log => log.pitcher)
+  const note = volumeMl > 0
+    ? `About ${formatVolume(volumeMl)} of this would be left.`
+    : 'Freezing the others makes its turn come too late.'
   const group = (
     <ListGroup isFirst={isFirst} isLast={isLast}>
       {pitcher?.id === bag.id
         ? <PitcherRow pitcher={pitcher} />
         : <BagRow bag={bag} showsLocation onPress={() => onOpenBag(bag.id)} />}
-      {volumeMl < bag.remainingMl && <ListNote>{`About ${formatVolume(volumeMl)} of this would be left.`}</ListNote>}
+      {volumeMl < bag.remainingMl && <ListNote>{note}</ListNote>}
     </ListGroup>
   )
   return isFirst ? <View style={styles.section}><Section title={sectionTitle}>{group}</Section></View> : group

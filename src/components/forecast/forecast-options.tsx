@@ -29,7 +29,7 @@ export function ForecastOptions(): ReactNode {
     <>
       {dailyNeed && (
         <ListGroup>
-          <DailyNeedRow />
+          <DailyNeedRow showsSource={false} />
           <ListNote>{describeDailyNeedSource(dailyNeed, source.settings.isDailyNeedFixed, formatter)}</ListNote>
           {hasDrawOrderChoice(source, nowMs) && <FridgeFirstRow />}
         </ListGroup>

@@ -50,12 +50,14 @@ export function describeOutcome(outcome: WeaningOutcome, input: WeaningInput, to
           : `If you keep pumping, your milk and your stash cover every feed until about ${formatDate(outcome.depletionDay)}. After that, ${gap}. Many families combine them.`,
       }
     }
-    case 'no_supply':
+    case 'no_supply': {
+      const stashSentence = outcome.depletionDay === today ? '' : `Your stash alone lasts until about ${formatDate(outcome.depletionDay)}. `
       return {
-        caption: 'Your stash alone lasts until',
-        headline: formatHeadlineDate(outcome.depletionDay),
-        message: 'To estimate a last day of pumping, Milkwell needs a day of pumps from the past week. Log today’s and check back tomorrow.',
+        caption: LAST_DAY_CAPTION,
+        headline: 'Too soon to say',
+        message: `${stashSentence}The estimate needs a day of pumps from the past week. Log today’s and check back tomorrow.`,
       }
+    }
   }
 }
 
@@ -68,7 +70,7 @@ export function describeStashSeries({ series }: WeaningEstimate, { formatDate, f
 
 export function listAssumptions({ expiringMl }: WeaningEstimate, { formatVolume }: Formatter): string[] {
   return [
-    'Your supply and your baby’s intake stay as they are. Time to wind down comes on top.',
+    'Your supply and your baby’s intake stay as they are. Winding down gradually takes extra time.',
     `Stored milk is fed before new milk, and new milk is frozen and keeps ${FROZEN_LIMIT_MONTHS.freezer} months.`,
     expiringMl > 0
       ? `About ${formatVolume(expiringMl)} expires before it’s fed, and isn’t counted.`

@@ -38,6 +38,7 @@ export function WeaningResult({ plan, onEdit }: { plan: WeaningPlan, onEdit: () 
   const input = { ...plan, dailySupplyMl: supply?.dailyMl ?? 0 }
   const estimate = estimateWeaning(source, input, nowMs)
   const { caption, headline, message } = describeOutcome(estimate.outcome, input, today, formatter)
+  const supplyPeriod = supply ? `${formatCount(supply.dayCount, 'day')} of the past week` : 'the past week'
   const hasStoredMilk = estimate.series.segments.flat().some(point => point.lineMl > 0)
 
   return (
@@ -65,7 +66,7 @@ export function WeaningResult({ plan, onEdit }: { plan: WeaningPlan, onEdit: () 
         <ListRow icon={Snowflake} tone="freezer" title="Stash now" value={formatVolume(estimate.stashMl)} />
         <ListRow icon={ChartLine} tone="fridge" title="Daily supply" value={supply ? formatVolume(supply.dailyMl) : 'None yet'} />
         <ListNote>
-          {`Your average over the past ${supply ? formatCount(supply.dayCount, 'day') : 'week'}. Today, nursing and discarded milk don’t count.`}
+          {`Your average over ${supplyPeriod}. Today, nursing and discarded milk don’t count.`}
         </ListNote>
       </ListGroup>
       <TitledCard title="What this assumes">

@@ -9,7 +9,8 @@ import { DailyNeedSheet } from './daily-need-sheet'
 
 import type { ReactNode } from 'react'
 
-export function DailyNeedRow(): ReactNode {
+/** Turn `showsSource` off where a note below the row explains the source. */
+export function DailyNeedRow({ showsSource = true }: { showsSource?: boolean }): ReactNode {
   const { formatVolume } = useFormatter()
   const { dailyNeed } = useStashSummary()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
@@ -19,7 +20,7 @@ export function DailyNeedRow(): ReactNode {
       <ListRow
         icon={Baby}
         title="Daily need"
-        subtitle={dailyNeed?.source === 'feeds' ? 'From your feeds' : undefined}
+        subtitle={showsSource && dailyNeed?.source === 'feeds' ? 'From your feeds' : undefined}
         value={dailyNeed ? formatVolume(dailyNeed.volumeMl) : 'Not set'}
         onPress={() => setIsSheetOpen(true)}
       />

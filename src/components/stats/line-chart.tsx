@@ -27,7 +27,8 @@ interface LineChartProps {
 }
 
 const PLOT_HEIGHT = 168
-const VOLUME_AXIS_WIDTH = 38
+const MIN_VOLUME_AXIS_WIDTH = 38
+const AXIS_WIDTH_PER_DIGIT = 9.5
 const DAY_LABEL_WIDTH = 72
 const MONTH_PATTERNS = { month: 'MMM', year: 'MMM ’YY' }
 
@@ -38,20 +39,25 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginTop: spacing.sm,
     marginBottom: spacing.xxl,
-    marginLeft: VOLUME_AXIS_WIDTH,
     pointerEvents: 'box-only',
   },
-  volumeLabel: { position: 'absolute', left: -VOLUME_AXIS_WIDTH, marginTop: -spacing.sm },
+  volumeLabel: { position: 'absolute', marginTop: -spacing.sm },
   dayLabel: { position: 'absolute', top: PLOT_HEIGHT + 6, width: DAY_LABEL_WIDTH, marginLeft: -DAY_LABEL_WIDTH / 2 },
-  emptyMessage: { marginLeft: -VOLUME_AXIS_WIDTH },
+  emptyMessage: { marginLeft: -MIN_VOLUME_AXIS_WIDTH },
 })
 
-function AxisLabels({ layout: { volumeTicks, dayTicks, dayTickPrecision } }: { layout: LineChartLayout }): ReactNode {
+function getVolumeAxisWidth({ volumeTicks }: LineChartLayout): number {
+  return Math.max(MIN_VOLUME_AXIS_WIDTH, ...volumeTicks.map(({ amount }) => String(amount).length * AXIS_WIDTH_PER_DIGIT))
+}
+
+function AxisLabels({ layout }: { layout: LineChartLayout }): ReactNode {
+  const { volumeTicks, dayTicks, dayTickPrecision } = layout
+  const left = -getVolumeAxisWidth(layout)
   const { formatDate, formatNumber } = useFormatter()
   return (
     <>
       {volumeTicks.map(({ y, amount }) => (
-        <ChartLabel key={y} style={[styles.volumeLabel, { top: y }]}>{formatNumber(amount)}</ChartLabel>
+        <ChartLabel key={y} style={[styles.volumeLabel, { top: y, left }]}>{formatNumber(amount)}</ChartLabel>
       ))}
       {dayTicks.map(({ x, day }) => (
         <ChartLabel key={day} style={[styles.dayLabel, { left: x }]}>
@@ -82,7 +88,7 @@ export function LineChart({ series, summary, getCaption, unitSuffix, emptyMessag
         accessible
         role="img"
         aria-label={summary}
-        style={styles.plot}
+        style={[styles.plot, { marginLeft: getVolumeAxisWidth(layout) }]}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={handleTouch}
