@@ -28,11 +28,13 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="portion" options={formOptions} />
           <Stack.Screen name="backup" />
           <Stack.Screen name="export" />
+          <Stack.Screen name="forecast" />
           <Stack.Screen name="import" />
           <Stack.Screen name="pitcher" />
           <Stack.Screen name="reminders" />
           <Stack.Screen name="sharing" />
           <Stack.Screen name="shortcuts" />
+          <Stack.Screen name="weaning" />
         </Stack.Protected>
         <Stack.Protected guard={role === null}>
           <Stack.Screen name="welcome" />
