@@ -13,12 +13,15 @@ interface CsvContent {
   malformedLineNumber: number | null
 }
 
+// More than a note can hold. Unbounded repetition overflows the stack of the regular expression engine.
+const MAX_QUOTE_PAIR_COUNT = 5000
+
 /**
  * papaparse accepts one kind of line ending in a file, and a quote only as a cell's first character.
  * Outside quoted cells, this converts every line ending to LF and removes the spaces before a cell.
  */
 function normalizeWhitespace(text: string, delimiter: string): string {
-  const pattern = new RegExp(`\\r\\n?|(^|${delimiter})(?: *((?:"[^"]*")+)| +)`, 'gm')
+  const pattern = new RegExp(`\\r\\n?|(^|${delimiter})(?: *((?:"[^"]*"){1,${MAX_QUOTE_PAIR_COUNT}})| +)`, 'gm')
   return text.replace(pattern, (_match, prefix?: string, quotedCell = '') => prefix === undefined ? '\n' : prefix + quotedCell)
 }
 

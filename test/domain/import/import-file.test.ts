@@ -40,6 +40,10 @@ describe('refused files', () => {
 
     expect(readCsvText(text)).toMatchObject({ error: { code: 'unbalanced_quote', lineNumber: 3 } })
   })
+
+  it('returns unbalanced_quote for a cell with millions of quotes', () => {
+    expect(readCsvText(`Date,Time,Total\n"${'""'.repeat(9_000_000)}x`)).toMatchObject({ error: { code: 'unbalanced_quote' } })
+  })
 })
 
 describe('line numbers', () => {
