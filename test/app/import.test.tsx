@@ -4,6 +4,7 @@ import { createFailure, createSuccess } from '@/domain/result'
 import { pressAndroidBackAfter } from '@test/support/android-back'
 import { advanceTime, launchApp, pressButton, pressControl } from '@test/support/app'
 import { buildSession } from '@test/support/builders'
+import { createFaultyStore } from '@test/support/fakes/faulty-store'
 import { readImportFixture } from '@test/support/import'
 import { simulateSlowJobs } from '@test/support/slow-jobs'
 
@@ -200,7 +201,7 @@ describe('import', () => {
   })
 
   it('is complete on the next launch when the app dies during the write', async () => {
-    const app = await launchWithFile(MILKWELL_TEXT)
+    const app = await launchWithFile(MILKWELL_TEXT, { services: { keyValueStore: createFaultyStore() } })
     app.services.keyValueStore.failWritesAfter(2)
 
     await pressButton('Import 4 pumps')
@@ -212,7 +213,7 @@ describe('import', () => {
   })
 
   it('stores nothing and keeps the preview when the write fails', async () => {
-    const app = await launchWithFile(MILKWELL_TEXT)
+    const app = await launchWithFile(MILKWELL_TEXT, { services: { keyValueStore: createFaultyStore() } })
     app.services.keyValueStore.failWritesAfter(0)
 
     await pressButton('Import 4 pumps')
