@@ -17,7 +17,7 @@ import type { DestinationStream } from 'pino'
 
 const MAX_BODY_BYTES = 4096
 const REQUEST_TIMEOUT_MS = 10_000
-const SOCKET_TIMEOUT_MS = 15_000
+const TIMEOUT_CHECK_INTERVAL_MS = 5000
 const RATE_LIMIT_WINDOW_MS = 60_000
 const RATE_LIMIT_ADDRESS_COUNT = 100_000
 
@@ -33,10 +33,13 @@ export async function buildApp(config: Config, logStream?: DestinationStream): P
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    connectionTimeout: SOCKET_TIMEOUT_MS,
+    // One periodic check ends stalled requests; `connectionTimeout` would cost a timer for each request.
+    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS },
     trustProxy: config.TRUST_PROXY,
     logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
     logController: new AccessLogController(),
+    // Each log line is self-contained, so a request needs no child logger for its id.
+    childLoggerFactory: logger => logger,
     frameworkErrors: handleError,
   })
   app.setValidatorCompiler(validatorCompiler)

@@ -17,7 +17,7 @@ export class DatabaseUnavailableError extends Error {
 
 export interface Database {
   /** Throws `DatabaseUnavailableError` if the query failed for a reason that a later retry can overcome. */
-  runQuery: <Row extends pg.QueryResultRow>(query: pg.QueryConfig<unknown[]>) => Promise<pg.QueryResult<Row>>
+  runQuery: <Row extends pg.QueryResultRow>(query: pg.QueryConfig, values?: unknown[]) => Promise<pg.QueryResult<Row>>
   closePool: () => Promise<void>
 }
 
@@ -38,9 +38,12 @@ export function createDatabase(config: Config, onIdleError: (error: Error) => vo
   // Without a listener, the loss of an idle connection terminates the process.
   pool.on('error', onIdleError)
 
-  async function runQuery<Row extends pg.QueryResultRow>(query: pg.QueryConfig<unknown[]>): Promise<pg.QueryResult<Row>> {
+  async function runQuery<Row extends pg.QueryResultRow>(
+    query: pg.QueryConfig,
+    values?: unknown[],
+  ): Promise<pg.QueryResult<Row>> {
     try {
-      return await pool.query<Row>(query)
+      return await pool.query<Row>(query, values)
     }
     catch (error) {
       throw isUnavailabilityError(error) ? new DatabaseUnavailableError('The database is unavailable', { cause: error }) : error

@@ -26,10 +26,10 @@ export const SELECT_SNAPSHOT_SQL = `
 
 export const UPSERT_SNAPSHOT_SQL = `
   INSERT INTO shares (code, secret_hash, today_ml, fridge_ml, freezer_ml, deep_freezer_ml, days_left, updated_at)
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, to_timestamp($8))
   ON CONFLICT (code) DO UPDATE
-  SET today_ml = $3, fridge_ml = $4, freezer_ml = $5, deep_freezer_ml = $6, days_left = $7, updated_at = $8,
-      written_on = current_date
+  SET today_ml = $3, fridge_ml = $4, freezer_ml = $5, deep_freezer_ml = $6, days_left = $7,
+      updated_at = to_timestamp($8), written_on = current_date
   WHERE shares.secret_hash = $2`
 
 const UPSERT_TOMBSTONE_SQL = `
@@ -52,7 +52,7 @@ export function hashSecret(secret: string): Buffer {
 }
 
 export async function findSnapshot(database: Database, code: string): Promise<SharedSnapshot | null> {
-  const { rows: [row] } = await database.runQuery<SnapshotRow>({ name: 'select-snapshot', text: SELECT_SNAPSHOT_SQL, values: [code] })
+  const { rows: [row] } = await database.runQuery<SnapshotRow>({ name: 'select-snapshot', text: SELECT_SNAPSHOT_SQL }, [code])
   if (!row) {
     return null
   }
@@ -68,24 +68,21 @@ export async function findSnapshot(database: Database, code: string): Promise<Sh
 /** Creates or replaces the snapshot. Returns false if `code` is revoked or belongs to another secret. */
 export async function saveSnapshot(database: Database, { code, secret }: Credentials, snapshot: Snapshot): Promise<boolean> {
   const { todayMl, stash, daysLeft } = snapshot
-  // PostgreSQL rejects UTC offsets above 15:59, which ISO 8601 allows.
-  const updatedAt = new Date(snapshot.updatedAt).toISOString()
-  const { rowCount } = await database.runQuery({
-    name: 'upsert-snapshot',
-    text: UPSERT_SNAPSHOT_SQL,
-    values: [code, hashSecret(secret), todayMl, stash.fridge, stash.freezer, stash.deep_freezer, daysLeft, updatedAt],
-  })
+  // Epoch seconds, because PostgreSQL rejects UTC offsets above 15:59, which ISO 8601 allows.
+  const updatedAt = Date.parse(snapshot.updatedAt) / 1000
+  const values = [code, hashSecret(secret), todayMl, stash.fridge, stash.freezer, stash.deep_freezer, daysLeft, updatedAt]
+  const { rowCount } = await database.runQuery({ name: 'upsert-snapshot', text: UPSERT_SNAPSHOT_SQL }, values)
   return rowCount === 1
 }
 
 /** Replaces the snapshot, if any, with a tombstone. Returns false if `code` belongs to another secret. */
 export async function revokeCode(database: Database, { code, secret }: Credentials): Promise<boolean> {
-  const { rowCount } = await database.runQuery({ text: UPSERT_TOMBSTONE_SQL, values: [code, hashSecret(secret)] })
+  const { rowCount } = await database.runQuery({ text: UPSERT_TOMBSTONE_SQL }, [code, hashSecret(secret)])
   return rowCount === 1
 }
 
 /** Deletes up to `maxRowCount` snapshots and tombstones that are past their retention, and returns the count. */
 export async function deleteExpiredRows(database: Database, maxRowCount: number): Promise<number> {
-  const { rowCount } = await database.runQuery({ text: DELETE_EXPIRED_SQL, values: [RETENTION_DAYS, maxRowCount] })
+  const { rowCount } = await database.runQuery({ text: DELETE_EXPIRED_SQL }, [RETENTION_DAYS, maxRowCount])
   return rowCount ?? 0
 }
