@@ -3,7 +3,6 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import { Card } from '@/components/ui/card'
 import { DataTable } from '@/components/ui/data-table'
 import { Text } from '@/components/ui/text'
-import { formatDayRange } from '@/domain/format/day-range'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { DATASETS } from './datasets'
@@ -37,7 +36,7 @@ export function ExportPreviewCard({ preview }: { preview: ExportPreview }): Reac
         icon={FileSpreadsheet}
         tone="fridge"
         title={fileName}
-        subtitle={`${formatter.formatCount(rowCount, singularNoun)} · ${formatDayRange(coveredRange, formatter)}`}
+        subtitle={`${formatter.formatCount(rowCount, singularNoun)} · ${formatter.formatDayRange(coveredRange)}`}
       />
       <DataTable label="Preview of the file" columns={previewColumns} rows={rows} />
       <Text variant="caption" color="textSecondary">{`${extentText}${otherColumnsText} are in the file too.`}</Text>

@@ -5,7 +5,6 @@ import { DataTable } from '@/components/ui/data-table'
 import { Metric } from '@/components/ui/metric'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
-import { formatDayRange } from '@/domain/format/day-range'
 import { hasSideVolume } from '@/domain/history/session-sides'
 import { getSessionDay } from '@/domain/log/queries'
 import { getSessionTotalMl } from '@/domain/records/session'
@@ -53,7 +52,7 @@ export function PumpSummary({ preview, range }: { preview: ImportPreview, range:
   return (
     <Card>
       <View accessible style={styles.headline}>
-        <Text variant="bodySmall" color="textSecondary">{formatDayRange(range, formatter)}</Text>
+        <Text variant="bodySmall" color="textSecondary">{formatter.formatDayRange(range)}</Text>
         <Row isWrapping justify="space-between">
           <Metric variant="title" value={formatNumber(sessions.length)} unit={sessions.length === 1 ? 'pump' : 'pumps'} />
           <Metric variant="title" value={formatVolumeValue(totalMl)} unit={unit} />

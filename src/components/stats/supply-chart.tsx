@@ -1,4 +1,3 @@
-import { formatDayRange } from '@/domain/format/day-range'
 import { buildSupplySeries } from '@/domain/stats/supply-series'
 import { useFormatter } from '@/hooks/use-formatter'
 
@@ -11,7 +10,7 @@ import type { ReactNode } from 'react'
 function describeSupply({ range, supplySegments }: Trends, formatter: Formatter): string {
   const endPoints = new Set([supplySegments.at(0)?.at(0), supplySegments.at(-1)?.at(-1)].filter(point => point !== undefined))
   const averages = [...endPoints].map(point => `${formatter.formatVolume(point.averageMl)} on ${formatter.formatDate(point.day)}`)
-  return `Supply as a 7-day average, ${formatDayRange(range, formatter)}: ${averages.join(', then ') || 'no pumps'}`
+  return `Supply as a 7-day average, ${formatter.formatDayRange(range)}: ${averages.join(', then ') || 'no pumps'}`
 }
 
 export function SupplyChart({ trends }: { trends: Trends }): ReactNode {

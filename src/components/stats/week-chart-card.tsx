@@ -7,7 +7,6 @@ import { Card } from '@/components/ui/card'
 import { IconButton } from '@/components/ui/icon-button'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
-import { formatDayRange } from '@/domain/format/day-range'
 import { openUpgradePrompt } from '@/hooks/navigation'
 import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { useFormatter } from '@/hooks/use-formatter'
@@ -41,11 +40,11 @@ function describeWeek(week: WeekStats, formatter: Formatter): string {
   const summary = sessionCount === 0
     ? 'no pumps'
     : `${formatVolume(totalMl)} from ${formatCount(sessionCount, 'pump')}, at most ${formatVolume(week.maxDayMl)} in a day`
-  return `Daily totals, ${formatDayRange(week.range, formatter)}: ${summary}`
+  return `Daily totals, ${formatter.formatDayRange(week.range)}: ${summary}`
 }
 
 function WeekHeadline({ week }: { week: WeekStats }): ReactNode {
-  const dates = formatDayRange(week.range, useFormatter())
+  const dates = useFormatter().formatDayRange(week.range)
   const isCompact = useCompactLayout()
   if (week.dailyAverageMl === null) {
     return <ChartHeadline caption={`${dates} · so\u00A0far`} volumeMl={week.totals.totalMl} />

@@ -4,7 +4,7 @@ import { countDaysBetween, getLocalDayKey, getUtcOffsetMinutes, MINUTE_MS } from
 import { convertFromMl, DISPLAY_FRACTION_DIGITS } from '@/domain/volume'
 
 import type { Locale } from './locale'
-import type { DayKey } from '@/domain/time'
+import type { DayKey, DayRange } from '@/domain/time'
 import type { Unit } from '@/domain/volume'
 
 /** An instant in epoch milliseconds, or a day. */
@@ -28,6 +28,8 @@ interface DateFormatter {
   formatHour: (hour: number) => string
   /** "Jan 11", with the year if it is more than six months away */
   formatDate: (date: DateValue) => string
+  /** "Jan 3 – Jan 9", or "Jan 3" for a single day. If either end needs its year, both have it. */
+  formatDayRange: (range: DayRange) => string
   /** "Mon, Jan 11" */
   formatWeekdayDate: (date: DateValue) => string
   /** "Monday, January 11" */
@@ -83,10 +85,19 @@ function createDateFormatter({ uses24HourClock, isDayBeforeMonth }: Locale, cale
     return formatClock(clock.getUTCHours(), clock.getUTCMinutes(), 'h:mm\u00A0A')
   }
 
-  function formatDate(date: DateValue): string {
+  function getDatePattern(dates: readonly DateValue[]): string {
     const [shortPattern, yearPattern] = isDayBeforeMonth ? ['D MMM', 'D MMM YYYY'] : ['MMM D', 'MMM D, YYYY']
-    const needsYear = Math.abs(dayjs(date).diff(calendarDay, 'day')) > MAX_DAYS_WITHOUT_YEAR
-    return dayjs(date).format(needsYear ? yearPattern : shortPattern)
+    const needsYear = dates.some(date => Math.abs(dayjs(date).diff(calendarDay, 'day')) > MAX_DAYS_WITHOUT_YEAR)
+    return needsYear ? yearPattern : shortPattern
+  }
+
+  function formatDate(date: DateValue): string {
+    return dayjs(date).format(getDatePattern([date]))
+  }
+
+  function formatDayRange({ firstDay, lastDay }: DayRange): string {
+    const days = firstDay === lastDay ? [firstDay] : [firstDay, lastDay]
+    return days.map(day => dayjs(day).format(getDatePattern(days))).join(' – ')
   }
 
   function formatWeekdayDate(date: DateValue): string {
@@ -105,6 +116,7 @@ function createDateFormatter({ uses24HourClock, isDayBeforeMonth }: Locale, cale
     formatTime,
     formatHour: hour => formatClock(hour, 0, 'h\u00A0A'),
     formatDate,
+    formatDayRange,
     formatWeekdayDate,
     formatLongDate: date => dayjs(date).format(isDayBeforeMonth ? 'dddd, D MMMM' : 'dddd, MMMM D'),
     formatRelativeDate,

@@ -25,6 +25,14 @@ describe('createFormatter', () => {
     expect(createFormatter(locale, 'ml', TODAY).formatDateTime(instantMs)).toBe(expected)
   })
 
+  it.each([
+    ['2027-01-09', 'Jan 9'],
+    ['2027-01-03', 'Jan 3 – Jan 9'],
+    ['2025-01-09', 'Jan 9, 2025 – Jan 9, 2027'],
+  ])('formats the range from %s to January 9 as %s', (firstDay, expected) => {
+    expect(createFormatter(US_LOCALE, 'ml', TODAY).formatDayRange({ firstDay, lastDay: '2027-01-09' })).toBe(expected)
+  })
+
   it('keeps a record’s clock time after travel', () => {
     setTimeZone('Asia/Tokyo')
 
