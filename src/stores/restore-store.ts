@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla'
-
 import { getAutomaticBackupName } from '@/domain/backup/automatic-backups'
 import { MAX_BACKUP_BYTE_COUNT } from '@/domain/backup/backup-format'
 import { createBackup } from '@/domain/backup/create-backup'
@@ -8,9 +6,11 @@ import { createRestorePreview } from '@/domain/backup/restore-preview'
 import { createFailure } from '@/domain/result'
 
 import { runInSlices } from './run-in-slices'
+import { createStepController } from './step-store'
 
 import type { AutomaticBackupStore } from './automatic-backup-store'
 import type { CoreStores } from './core-stores'
+import type { StepStore } from './step-store'
 import type { AutomaticBackup } from '@/domain/backup/automatic-backups'
 import type { Backup } from '@/domain/backup/backup-format'
 import type { ParseBackupError } from '@/domain/backup/parse-backup'
@@ -18,7 +18,6 @@ import type { RestorePreview } from '@/domain/backup/restore-preview'
 import type { Result } from '@/domain/result'
 import type { Files, ReadFileError, WriteFileError } from '@/services/files'
 import type { Services } from '@/services/services'
-import type { StoreApi } from 'zustand/vanilla'
 
 export interface RestoreError extends Pick<ParseBackupError, 'path'> {
   code: ParseBackupError['code'] | ReadFileError | WriteFileError
@@ -29,14 +28,8 @@ type RestoreStep
     | { name: 'confirming' | 'restoring', preview: RestorePreview }
     | { name: 'failed', error: RestoreError }
 
-interface RestoreState {
-  step: RestoreStep
-  /** Set while the step runs a slow job. */
-  progress: number | null
-}
-
 /** Opens a backup, previews it, and restores it once the user confirms. */
-export interface RestoreStore extends Omit<StoreApi<RestoreState>, 'setState'> {
+export interface RestoreStore extends StepStore<RestoreStep> {
   pickBackupFile: () => Promise<void>
   openAutomaticBackup: (backup: AutomaticBackup) => Promise<void>
   /** Resolves with true if the log was replaced. */
@@ -50,20 +43,7 @@ export function createRestoreStore(
   { files, random }: Pick<Services, 'files' | 'random'>,
   automaticBackupStore: AutomaticBackupStore,
 ): RestoreStore {
-  const { setState, ...store } = createStore<RestoreState>(() => ({ step: { name: 'idle' }, progress: null }))
-  let abortController = new AbortController()
-
-  /** Aborts the work of the previous step, and returns the signal for the work of `step`. */
-  function enterStep(step: RestoreStep): AbortSignal {
-    abortController.abort()
-    abortController = new AbortController()
-    setState({ step, progress: null })
-    return abortController.signal
-  }
-
-  function reportProgress(progress: number): void {
-    setState({ progress })
-  }
+  const { store, enterStep, reportProgress } = createStepController<RestoreStep>({ name: 'idle' })
 
   async function openBackup(readFile: () => ReturnType<Files['pickTextFile']>): Promise<void> {
     if (store.getState().step.name === 'picking') {

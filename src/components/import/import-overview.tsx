@@ -1,4 +1,4 @@
-import { SharingIntro } from '@/components/sharing/sharing-intro'
+import { IntroCard } from '@/components/ui/intro-card'
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
@@ -12,7 +12,7 @@ import type { ReactNode } from 'react'
 export function ImportOverview(): ReactNode {
   return (
     <Screen title="Import pumps" navigation="back" footer={<ChooseFileButton label="Choose a CSV file" />}>
-      <SharingIntro title="Bring your history along" message="You’ll see a preview before anything is added. The file stays on your phone." />
+      <IntroCard title="Bring your history along" message="You’ll see a preview before anything is added. The file stays on your phone." />
       <Section title="Works with">
         <ListGroup>
           {Object.values(SOURCES).map(source => <ListRow key={source.title} {...source} />)}

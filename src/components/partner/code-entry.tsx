@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
-import { SharingIntro } from '@/components/sharing/sharing-intro'
 import { Button } from '@/components/ui/button'
+import { IntroCard } from '@/components/ui/intro-card'
 import { Row } from '@/components/ui/row'
 import { Section } from '@/components/ui/section'
 import { TextField } from '@/components/ui/text-field'
@@ -61,7 +61,7 @@ export function CodeEntry({ isCancellable, onClose }: CodeEntryProps): ReactNode
           style={[styles.input, isCompact && styles.compactInput]}
         />
       </Section>
-      <SharingIntro
+      <IntroCard
         title="Get your partner’s code"
         message="It’s in Milkwell on their phone, under Settings, then Partner sharing."
       />

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet'
+import { IntroCard } from '@/components/ui/intro-card'
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { useSharingStatus, useStartSharing } from '@/hooks/use-sharing'
@@ -10,7 +11,6 @@ import { useStores } from '@/hooks/use-stores'
 
 import { ShareCodeCard } from './share-code-card'
 import { SharedFields } from './shared-fields'
-import { SharingIntro } from './sharing-intro'
 import { SharingSwitch } from './sharing-switch'
 import { UploadBanner } from './upload-banner'
 
@@ -27,7 +27,7 @@ export function SharingControls(): ReactNode {
       <UploadBanner />
       <SharingSwitch onSwitchOff={() => setOpenSheet('stop')} />
       {code === null && (
-        <SharingIntro
+        <IntroCard
           title="One code, no account"
           message="Your partner enters your code in Milkwell on their phone, for free."
         />

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native'
 
-import { BrandIllustration } from '@/components/ui/brand-illustration'
-import { Card } from '@/components/ui/card'
-import { Text } from '@/components/ui/text'
 import { useCompactLayout } from '@/hooks/use-compact-layout'
 import { spacing } from '@/theme/layout'
+
+import { BrandIllustration } from './brand-illustration'
+import { Card } from './card'
+import { Text } from './text'
 
 import type { ReactNode } from 'react'
 
@@ -13,8 +14,8 @@ const styles = StyleSheet.create({
   title: { paddingTop: spacing.sm },
 })
 
-/** Explains sharing on either side before there is a code. */
-export function SharingIntro({ title, message }: { title: string, message: string }): ReactNode {
+/** Introduces a feature that is not in use yet. */
+export function IntroCard({ title, message }: { title: string, message: string }): ReactNode {
   const isCompact = useCompactLayout()
   return (
     <Card style={styles.card}>
