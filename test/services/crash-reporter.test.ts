@@ -2,6 +2,12 @@ import * as Sentry from '@sentry/react-native'
 
 import { createSentryReporter } from '@/services/crash-reporter'
 
+// Sentry starts intervals on import and in `init`, which would keep the Jest worker alive.
+jest.mock('@sentry/react-native', () => {
+  jest.spyOn(globalThis, 'setInterval').mockImplementation()
+  return jest.requireActual('@sentry/react-native')
+})
+
 // Never contacted: every reporter below has an in-process transport.
 const DSN = 'https://key@sentry.invalid/1'
 const AMOUNT = '137.5 ml'
